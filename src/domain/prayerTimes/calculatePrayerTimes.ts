@@ -1,35 +1,50 @@
-import {CalculationParameters, Coordinates, PrayerTimes as AdhanPrayerTimes} from 'adhan';
-import {parseISO} from 'date-fns/parseISO';
 import type {IsoDate} from '../calendarDate';
 import type {ZonedCoordinates} from '../geography';
-import type {TimeName} from '../prayer';
+import {mapPrayers, type TimeName} from '../prayer';
+import {applyMethod} from './applyMethod';
 import type {CalculationSettings} from './calculationSettings';
-import {getMethodParameters} from './methods';
+import {enforceOrder} from './enforceOrder';
+import {fromEpochMinutes} from './epochMinutes';
+import {
+  applyHighLatitudeRule,
+  hasUsableSunriseAndSunset,
+  HIGH_LATITUDE_THRESHOLD_DEG,
+  isHighLatitude,
+} from './highLatitude';
+import {calculateSolarEvents} from './solarEvents';
 
 export interface PrayerTimes extends Record<TimeName, Date> {
   /** The earlier of the calculated and the adjusted Fajr. */
   suhoorEnd: Date;
+  /** The date has no usable sunrise or sunset, so its times are those of latitude 48°. */
   isEstimated: boolean;
 }
 
+/**
+ * Returns the times of `date`, a civil date in `location.timeZone`, as whole-minute instants.
+ * For any input, fajr < sunrise < dhuhr < asr < maghrib < isha < the next date's fajr.
+ */
 export function calculatePrayerTimes(
   date: IsoDate,
   location: ZonedCoordinates,
   settings: CalculationSettings,
 ): PrayerTimes {
-  const method = getMethodParameters(settings.method);
-  const parameters = new CalculationParameters(
-    'Other',
-    method.fajrAngleDeg,
-    method.isha.kind === 'angle' ? method.isha.angleDeg : 0,
-    method.isha.kind === 'interval' ? method.isha.intervalMin : 0,
+  const solarEvents = calculateSolarEvents(date, location, settings);
+  if (isHighLatitude(location.latitude) && !hasUsableSunriseAndSunset(solarEvents)) {
+    const latitude = Math.sign(location.latitude) * HIGH_LATITUDE_THRESHOLD_DEG;
+    return {...calculatePrayerTimes(date, {...location, latitude}, settings), isEstimated: true};
+  }
+
+  const events = applyHighLatitudeRule(solarEvents, location.latitude, settings);
+  const calculatedTimes = enforceOrder(applyMethod(events, date, settings), events);
+  const shiftedStarts = mapPrayers(
+    prayer => calculatedTimes[prayer] + settings.adjustmentsMin[prayer],
   );
-  parameters.madhab = settings.asrSchool === 'Hanafi' ? 'hanafi' : 'shafi';
-  const coordinates = new Coordinates(location.latitude, location.longitude);
-  const {fajr, sunrise, dhuhr, asr, maghrib, isha} = new AdhanPrayerTimes(
-    coordinates,
-    parseISO(date),
-    parameters,
-  );
-  return {fajr, sunrise, dhuhr, asr, maghrib, isha, suhoorEnd: fajr, isEstimated: false};
+  const adjustedTimes = enforceOrder({...calculatedTimes, ...shiftedStarts}, events);
+  return {
+    ...mapPrayers(prayer => fromEpochMinutes(adjustedTimes[prayer])),
+    sunrise: fromEpochMinutes(adjustedTimes.sunrise),
+    suhoorEnd: fromEpochMinutes(Math.min(calculatedTimes.fajr, adjustedTimes.fajr)),
+    isEstimated: false,
+  };
 }

@@ -7,25 +7,25 @@ import {
 
 type Recommendation = Pick<CalculationSettings, 'method' | 'asrSchool'>;
 
-/** A country whose authority has no method here is listed under the method with the nearest angles. */
+/** A country whose authority has no method here is listed under one with similar angles. */
 const COUNTRY_CODES_BY_METHOD: Partial<Record<CalculationMethod, string[]>> = {
-  ISNA: ['CA', 'US'],
-  Egypt: ['EG', 'LB', 'LY', 'SD', 'SS', 'SY'],
+  ISNA: ['CA', 'KZ', 'US', 'UZ'],
+  Egypt: ['EG', 'EH', 'IQ', 'LB', 'LY', 'MA', 'SD', 'SS', 'SY'],
   UmmAlQura: ['SA', 'YE'],
-  Karachi: ['AF', 'BD', 'IN', 'JO', 'LK', 'NP', 'OM', 'PK', 'TN'],
+  Karachi: ['AF', 'BD', 'IN', 'JO', 'LK', 'NP', 'OM', 'PK', 'PS', 'TN'],
   Dubai: ['AE'],
   Singapore: ['BN', 'SG'],
   Tehran: ['IR'],
-  Turkey: ['TR'],
+  Turkey: ['AL', 'BA', 'BG', 'CY', 'MK', 'TR', 'XK'],
   Indonesia: ['ID'],
   Malaysia: ['MY'],
-  Qatar: ['QA'],
+  Qatar: ['BH', 'QA'],
   Kuwait: ['KW'],
   MoonsightingCommittee: ['GB'],
 };
 
 /** Turkey is absent: it is largely Hanafi, but its official timetable uses shadow factor 1. */
-const HANAFI_COUNTRY_CODES = ['AF', 'BD', 'IN', 'PK'];
+const HANAFI_COUNTRY_CODES = ['AF', 'BD', 'IN', 'KG', 'KZ', 'NP', 'PK', 'TJ', 'TM', 'UZ'];
 
 /** Returns the customary choices for an ISO 3166-1 alpha-2 `countryCode`, or else the defaults. */
 export function recommendCalculation(countryCode: string | null): Recommendation {
