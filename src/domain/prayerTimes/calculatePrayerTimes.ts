@@ -11,6 +11,7 @@ import {
   HIGH_LATITUDE_THRESHOLD_DEG,
   isHighLatitude,
 } from './highLatitude';
+import {refineSolarEvents} from './refineSolarEvents';
 import {calculateSolarEvents} from './solarEvents';
 
 export interface PrayerTimes extends Record<TimeName, Date> {
@@ -29,10 +30,13 @@ export function calculatePrayerTimes(
   location: ZonedCoordinates,
   settings: CalculationSettings,
 ): PrayerTimes {
-  const solarEvents = calculateSolarEvents(date, location, settings);
-  if (isHighLatitude(location.latitude) && !hasUsableSunriseAndSunset(solarEvents)) {
-    const latitude = Math.sign(location.latitude) * HIGH_LATITUDE_THRESHOLD_DEG;
-    return {...calculatePrayerTimes(date, {...location, latitude}, settings), isEstimated: true};
+  let solarEvents = calculateSolarEvents(date, location, settings);
+  if (isHighLatitude(location.latitude)) {
+    solarEvents = refineSolarEvents(solarEvents, location.latitude, settings);
+    if (!hasUsableSunriseAndSunset(solarEvents)) {
+      const latitude = Math.sign(location.latitude) * HIGH_LATITUDE_THRESHOLD_DEG;
+      return {...calculatePrayerTimes(date, {...location, latitude}, settings), isEstimated: true};
+    }
   }
 
   const events = applyHighLatitudeRule(solarEvents, location.latitude, settings);

@@ -65,11 +65,11 @@ export function applyHighLatitudeRule(
   }
 
   const fajr = sunrise - limitTwilightMin(sunrise - events.fajr, sunrise - dayStart, fajrAngleDeg);
-  const isha =
-    ishaDefinition.kind === 'angle'
-      ? sunset + limitTwilightMin(events.isha - sunset, dayEnd - sunset, ishaDefinition.angleDeg)
-      : events.isha;
   const asr = repairTime(events.asr, dhuhr, sunset);
-  const maghrib = repairTime(events.maghrib, sunset, isha);
-  return {...events, fajr, asr, maghrib, isha};
+  if (ishaDefinition.kind === 'interval') {
+    return {...events, fajr, asr};
+  }
+  const isha =
+    sunset + limitTwilightMin(events.isha - sunset, dayEnd - sunset, ishaDefinition.angleDeg);
+  return {...events, fajr, asr, maghrib: repairTime(events.maghrib, sunset, isha), isha};
 }

@@ -69,7 +69,7 @@ const PARAMETERS_BY_METHOD: Record<CalculationMethod, MethodParameters> = {
     fajrAngleDeg: 18,
     isha: {kind: 'angle', angleDeg: 18},
     // One timetable serves a whole zone, and its starts trail those of a typical city in it.
-    offsetsMin: {fajr: 1.25, dhuhr: 2.25, asr: 1.25, maghrib: 1.25, isha: 1.25},
+    offsetsMin: {fajr: 1, dhuhr: 2, asr: 1, maghrib: 1.25, isha: 1},
     rounding: ROUND_STARTS_UP,
   },
   Qatar: {
