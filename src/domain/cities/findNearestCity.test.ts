@@ -1,0 +1,32 @@
+import {findNearestCity} from '.';
+
+describe('findNearestCity', () => {
+  it.each([
+    ['Trafalgar Square', 'London', 51.508, -0.128],
+    ['Islington', 'London', 51.536, -0.103],
+    ['Times Square', 'New York', 40.758, -73.985],
+    ['the Eiffel Tower', 'Paris', 48.858, 2.294],
+    ['the Kaaba', 'Makkah', 21.4225, 39.826],
+    ['the Qiblatayn Mosque', 'Madinah', 24.484, 39.579],
+  ])('labels %s as %s, not as a district', (_landmark, name, latitude, longitude) => {
+    expect(findNearestCity({latitude, longitude}).name).toBe(name);
+  });
+
+  it.each([
+    ['Giza', 30.01, 31.2],
+    ['Sharjah', 25.35, 55.39],
+    ['Dearborn', 42.32, -83.18],
+    ['Slough', 51.51, -0.59],
+  ])('distinguishes %s from its larger neighbour', (name, latitude, longitude) => {
+    expect(findNearestCity({latitude, longitude}).name).toBe(name);
+  });
+
+  it('returns a city up to 50 km away', () => {
+    expect(findNearestCity({latitude: -24.14, longitude: 133.88}).name).toBe('Alice Springs');
+    expect(findNearestCity({latitude: -24.16, longitude: 133.88})).toBeNull();
+  });
+
+  it.each([90, -90])('returns null at latitude %d', latitude => {
+    expect(findNearestCity({latitude, longitude: 0})).toBeNull();
+  });
+});

@@ -1,0 +1,46 @@
+import {searchTimeZones} from '.';
+import {isKnownTimeZone} from '../timeZone';
+
+function searchZoneNames(query) {
+  return searchTimeZones(query).map(option => option.timeZone);
+}
+
+describe('searchTimeZones', () => {
+  it('names a zone in both languages', () => {
+    expect(searchTimeZones('riyadh')[0]).toEqual({
+      timeZone: 'Asia/Riyadh',
+      cityName: {en: 'Riyadh', ar: 'الرياض'},
+      countryCode: 'SA',
+    });
+  });
+
+  it.each([
+    ['America/New_York', 'America/New_York'],
+    ['los ang', 'America/Los_Angeles'],
+    ['makkah', 'Asia/Riyadh'],
+    ['جدة', 'Asia/Riyadh'],
+    ['india', 'Asia/Kolkata'],
+    ['مصر', 'Africa/Cairo'],
+    ['norway', 'Europe/Oslo'],
+  ])('answers %j with %s first', (query, timeZone) => {
+    expect(searchZoneNames(query)[0]).toBe(timeZone);
+  });
+
+  it('lists every zone by name for a blank query', () => {
+    const zoneNames = searchZoneNames(' ');
+    expect(zoneNames.length).toBeGreaterThan(400);
+    expect(zoneNames).toEqual([...zoneNames].sort());
+  });
+
+  it('lists only zones in the offset table', () => {
+    expect(searchZoneNames('').filter(timeZone => !isKnownTimeZone(timeZone))).toEqual([]);
+  });
+
+  it.each(['Asia/Calcutta', 'Europe/Kiev', 'US/Eastern'])('omits the legacy alias %s', alias => {
+    expect(searchZoneNames('')).not.toContain(alias);
+  });
+
+  it.each(['zzzz', '???'])('returns nothing for %j', query => {
+    expect(searchTimeZones(query)).toEqual([]);
+  });
+});
