@@ -29,11 +29,14 @@ CREATE TABLE friendships (
     ON DELETE CASCADE
 ) STRICT, WITHOUT ROWID;
 
+-- Clustered by recipient, so an inbox is read from adjacent pages. Add an index only with a
+-- benchmark: each one costs up to a page write per message when a profile is deleted.
 CREATE TABLE messages (
-  id INTEGER PRIMARY KEY,
-  message_id TEXT NOT NULL UNIQUE,
-  sender_id INTEGER NOT NULL REFERENCES profiles (id) ON DELETE CASCADE,
   recipient_id INTEGER NOT NULL REFERENCES profiles (id) ON DELETE CASCADE,
+  -- Increases within one inbox.
+  sequence INTEGER NOT NULL,
+  sender_id INTEGER NOT NULL REFERENCES profiles (id) ON DELETE CASCADE,
+  message_id TEXT NOT NULL,
   kind TEXT NOT NULL CHECK (kind IN ('nudge', 'achievement')),
   prayer TEXT CHECK (prayer IN ('fajr', 'dhuhr', 'asr', 'maghrib', 'isha')),
   prayer_date TEXT,
@@ -45,12 +48,11 @@ CREATE TABLE messages (
   CHECK (kind <> 'nudge' OR prayer IS NOT NULL),
   CHECK ((kind = 'nudge') = (prayer_date IS NOT NULL)),
   CHECK ((achievement_type IS NULL) = (achievement_value IS NULL)),
+  PRIMARY KEY (recipient_id, sequence),
   -- One nudge per friend, prayer and day. Achievements never conflict: their prayer_date is NULL.
-  UNIQUE (sender_id, prayer_date, recipient_id, prayer)
-) STRICT;
+  UNIQUE (sender_id, recipient_id, prayer_date, prayer)
+) STRICT, WITHOUT ROWID;
 
-CREATE INDEX messages_by_recipient ON messages (recipient_id);
-CREATE INDEX messages_by_creation_time ON messages (created_at);
-CREATE INDEX unread_messages ON messages (recipient_id, sender_id) WHERE read_at IS NULL;
-CREATE INDEX achievement_messages ON messages (recipient_id, sender_id, created_at)
+CREATE INDEX unread_messages ON messages (recipient_id, sender_id, read_at) WHERE read_at IS NULL;
+CREATE INDEX achievement_messages ON messages (recipient_id, sender_id, sequence)
   WHERE kind = 'achievement';

@@ -3,13 +3,14 @@ import rateLimit from '@fastify/rate-limit';
 import Fastify, {LogController, type FastifyInstance, type FastifyServerOptions} from 'fastify';
 import type {Database} from 'better-sqlite3';
 import type {Config} from './config.js';
+import {startCheckpoints} from './database/checkpoints.js';
 import {openDatabase} from './database/open.js';
 import {MAX_REQUEST_BODY_BYTES} from './domain/limits.js';
 import {requireAuthentication} from './plugins/authentication.js';
 import {handleError, handleUnknownRoute} from './plugins/errorHandler.js';
 import {disableCaching, ignoreContentTypeWithoutBody} from './plugins/headers.js';
 import {registerOpenApi} from './plugins/openApi.js';
-import {schedulePurge} from './plugins/purgeSchedule.js';
+import {scheduleMaintenance} from './plugins/maintenance.js';
 import {createRepositories} from './repositories/index.js';
 import {registerFriendRoutes} from './routes/friends.js';
 import {registerHealthRoute} from './routes/health.js';
@@ -51,11 +52,12 @@ export async function buildApp(
   await registerOpenApi(app);
 
   const database = openDatabase(config.databasePath);
-  app.addHook('onClose', (_app, done) => {
+  const stopCheckpoints = startCheckpoints(database);
+  app.addHook('onClose', async () => {
+    await stopCheckpoints();
     database.close();
-    done();
   });
-  schedulePurge(app, database);
+  scheduleMaintenance(app, database);
   registerRoutes(app, database, config);
   return app;
 }

@@ -13,6 +13,8 @@ closeWithGrace({delay: SHUTDOWN_TIMEOUT_MS, logger: app.log}, async ({err, signa
   } else {
     app.log.info({signal}, 'Shutting down');
   }
+  // close() waits for busy connections, which must not stay alive after their last response.
+  app.server.keepAliveTimeout = 1;
   await app.close();
 });
 

@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
-import {readFileSync} from 'node:fs';
 import {describe, it} from 'node:test';
 import {generateToken, hashToken} from '../src/domain/token.js';
 import {createAppWithFriends, createTestApp} from './support/app.js';
 import {assertError} from './support/client.js';
-import {createDatabasePath} from './support/files.js';
+import {createDatabasePath, isTextOnDisk} from './support/files.js';
 
 const AUTHENTICATED_ROUTES = [
   ['GET', '/profiles/me'],
@@ -56,8 +55,7 @@ describe('authentication', () => {
     const databasePath = createDatabasePath();
     const {app, sender} = await createAppWithFriends(context, {DATABASE_PATH: databasePath});
     await app.close();
-    const databaseBytes = readFileSync(databasePath);
-    assert.equal(databaseBytes.includes(hashToken(sender.token)), true);
-    assert.equal(databaseBytes.includes(sender.token), false);
+    assert.equal(isTextOnDisk(databasePath, hashToken(sender.token)), true);
+    assert.equal(isTextOnDisk(databasePath, sender.token), false);
   });
 });

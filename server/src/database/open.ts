@@ -6,16 +6,15 @@ import {migrateDatabase} from './migrate.js';
 const MIGRATIONS_DIRECTORY = join(import.meta.dirname, '../../migrations');
 const OWNER_ONLY_MODE = 0o700;
 const MEMORY_MAP_BYTES = 2 ** 30;
-// Waiting for a lock blocks the event loop, and a running backup holds one against checkpoints.
-const BUSY_TIMEOUT_MS = 100;
 
 export function openDatabase(path: string): Database {
   mkdirSync(dirname(path), {recursive: true, mode: OWNER_ONLY_MODE});
-  const database = new Sqlite(path, {timeout: BUSY_TIMEOUT_MS});
+  const database = new Sqlite(path);
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = NORMAL');
   database.pragma('foreign_keys = ON');
   database.pragma('secure_delete = ON');
+  database.pragma('temp_store = MEMORY');
   database.pragma(`mmap_size = ${MEMORY_MAP_BYTES}`);
   migrateDatabase(database, MIGRATIONS_DIRECTORY);
   return database;

@@ -3,32 +3,30 @@ import type {Database} from 'better-sqlite3';
 import {MESSAGE_LIFETIME_MS, UNUSED_PROFILE_LIFETIME_MS} from '../domain/limits.js';
 import {formatUtcDate} from '../domain/time.js';
 
-const BATCH_ROW_COUNT = 20;
+const INBOXES_PER_BATCH = 50;
 
-/** Deletes expired rows, then removes every deleted row's bytes from the files. */
-export async function purgeDatabase(database: Database, nowMs: number): Promise<void> {
-  await deleteInBatches(
-    database,
-    'DELETE FROM messages WHERE created_at <= ? LIMIT ?',
-    nowMs - MESSAGE_LIFETIME_MS,
-  );
-  await deleteInBatches(
-    database,
-    'DELETE FROM profiles WHERE last_used_date <= ? LIMIT ?',
-    formatUtcDate(nowMs - UNUSED_PROFILE_LIFETIME_MS),
-  );
-  // secure_delete zeroes only the newest copy of a page. Older copies stay until this checkpoint.
-  database.pragma('wal_checkpoint(TRUNCATE)');
+/** Works in small batches and yields to the event loop between them, so requests are served. */
+export async function purgeExpiredRows(database: Database, nowMs: number): Promise<void> {
+  await deleteMessagesUntil(database, nowMs - MESSAGE_LIFETIME_MS);
+  await deleteProfilesUnusedSince(database, formatUtcDate(nowMs - UNUSED_PROFILE_LIFETIME_MS));
 }
 
-/** Yields to the event loop between batches, so that a backlog does not delay requests. */
-async function deleteInBatches(
-  database: Database,
-  sql: string,
-  cutoff: number | string,
-): Promise<void> {
-  const statement = database.prepare(sql);
-  while (statement.run(cutoff, BATCH_ROW_COUNT).changes === BATCH_ROW_COUNT) {
+async function deleteMessagesUntil(database: Database, cutoffMs: number): Promise<void> {
+  const deleteBatch = database.prepare(
+    'DELETE FROM messages WHERE recipient_id >= ? AND recipient_id < ? AND created_at <= ?',
+  );
+  const lastId =
+    database.prepare<[], number | null>('SELECT max(recipient_id) FROM messages').pluck().get() ??
+    0;
+  for (let startId = 1; startId <= lastId; startId += INBOXES_PER_BATCH) {
+    deleteBatch.run(startId, startId + INBOXES_PER_BATCH, cutoffMs);
+    await setImmediate();
+  }
+}
+
+async function deleteProfilesUnusedSince(database: Database, cutoffDate: string): Promise<void> {
+  const deleteProfile = database.prepare('DELETE FROM profiles WHERE last_used_date <= ? LIMIT 1');
+  while (deleteProfile.run(cutoffDate).changes > 0) {
     await setImmediate();
   }
 }

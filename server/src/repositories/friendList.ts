@@ -1,73 +1,70 @@
+import assert from 'node:assert/strict';
 import type {Database} from 'better-sqlite3';
 import {STREAK_LIFETIME_MS} from '../domain/limits.js';
 import {getEarliestNudgeDate} from '../domain/messageContent.js';
-import {formatInstant} from '../domain/time.js';
 import type {Friend} from '../schemas/friends.js';
-import type {Prayer} from '../schemas/messages.js';
-import {convertToAchievement, type AchievementColumns} from './messageRows.js';
 
 export interface FriendListRepository {
-  /** Returns the friends of `profileId`, keyed by their profile id. */
-  listFriends(profileId: number, nowMs: number): Map<number, Friend>;
+  /** Returns a serialized FriendList: SQLite builds it faster than rows convert to objects. */
+  getFriendListJson(profileId: number, nowMs: number): string;
+  /** `friendId` must be a friend of `profileId`. */
+  getFriend(profileId: number, friendId: number, nowMs: number): Friend;
 }
 
-type FriendRow = [friendId: number, userId: string, displayName: string, streak: number | null];
-type AchievementRow = AchievementColumns & {friendId: number; body: string; createdAt: number};
-type NudgeRow = {friendId: number; prayer: Prayer; date: string; createdAt: number};
+const CREATED_AT = `strftime('%Y-%m-%dT%H:%M:%fZ', created_at / 1000.0, 'unixepoch')`;
+
+const SELECT_LAST_ACHIEVEMENT = `
+  SELECT json_object(
+    'body', body,
+    'achievement', iif(achievement_type IS NULL, NULL,
+      json_object('type', achievement_type, 'value', achievement_value)),
+    'createdAt', ${CREATED_AT})
+  FROM messages INDEXED BY achievement_messages
+  WHERE recipient_id = profile_id AND sender_id = friend_id AND kind = 'achievement'
+  ORDER BY sequence DESC LIMIT 1`;
+
+const SELECT_RECENT_NUDGES = `
+  SELECT json_group_array(
+    json_object('prayer', prayer, 'date', prayer_date, 'createdAt', ${CREATED_AT})
+    ORDER BY sequence)
+  FROM messages
+  WHERE sender_id = profile_id AND recipient_id = friend_id AND prayer_date >= :earliestNudgeDate`;
+
+const SELECT_FRIENDS = `
+  SELECT json_object(
+    'userId', user_id,
+    'displayName', display_name,
+    'streak', iif(streak_updated_at > :streakCutoffMs, streak, NULL),
+    'lastAchievement', json((${SELECT_LAST_ACHIEVEMENT})),
+    'recentNudges', json((${SELECT_RECENT_NUDGES})))
+  FROM friendships JOIN profiles ON profiles.id = friend_id
+  WHERE profile_id = :profileId`;
+
+function getCutoffs(nowMs: number): {streakCutoffMs: number; earliestNudgeDate: string} {
+  return {
+    streakCutoffMs: nowMs - STREAK_LIFETIME_MS,
+    earliestNudgeDate: getEarliestNudgeDate(nowMs),
+  };
+}
 
 export function createFriendListRepository(database: Database): FriendListRepository {
-  const selectFriends = database
-    .prepare<[number, number], FriendRow>(
-      `
-    SELECT friend_id, user_id, display_name, iif(streak_updated_at > ?, streak, NULL)
-    FROM friendships JOIN profiles ON profiles.id = friend_id
-    WHERE profile_id = ? ORDER BY friend_id`,
-    )
-    .raw();
-  const selectLastAchievements = database.prepare<[number], AchievementRow>(`
-    SELECT sender_id AS friendId, body, achievement_type AS achievementType,
-      achievement_value AS achievementValue, created_at AS createdAt
-    FROM messages WHERE id IN (
-      SELECT max(id) FROM messages WHERE recipient_id = ? AND kind = 'achievement'
-      GROUP BY sender_id)`);
-  const selectRecentNudges = database.prepare<[number, string], NudgeRow>(`
-    SELECT recipient_id AS friendId, prayer, prayer_date AS date, created_at AS createdAt
-    FROM messages WHERE sender_id = ? AND prayer_date >= ? ORDER BY id`);
+  const selectAll = database
+    .prepare<object, string>(`${SELECT_FRIENDS} ORDER BY friend_id`)
+    .pluck();
+  const selectOne = database
+    .prepare<object, string>(`${SELECT_FRIENDS} AND friend_id = :friendId`)
+    .pluck();
 
   return {
-    listFriends(profileId, nowMs) {
-      const friends = new Map<number, Friend>();
-      for (const [friendId, userId, displayName, streak] of selectFriends.all(
-        nowMs - STREAK_LIFETIME_MS,
-        profileId,
-      )) {
-        friends.set(friendId, {
-          userId,
-          displayName,
-          streak,
-          lastAchievement: null,
-          recentNudges: [],
-        });
-      }
-      for (const row of selectLastAchievements.all(profileId)) {
-        const friend = friends.get(row.friendId);
-        if (friend) {
-          friend.lastAchievement = {
-            body: row.body,
-            achievement: convertToAchievement(row),
-            createdAt: formatInstant(row.createdAt),
-          };
-        }
-      }
-      for (const {friendId, prayer, date, createdAt} of selectRecentNudges.all(
-        profileId,
-        getEarliestNudgeDate(nowMs),
-      )) {
-        friends
-          .get(friendId)
-          ?.recentNudges.push({prayer, date, createdAt: formatInstant(createdAt)});
-      }
-      return friends;
+    getFriendListJson(profileId, nowMs) {
+      const friends = selectAll.all({profileId, ...getCutoffs(nowMs)});
+      return `{"friends":[${friends.join(',')}]}`;
+    },
+
+    getFriend(profileId, friendId, nowMs) {
+      const json = selectOne.get({profileId, friendId, ...getCutoffs(nowMs)});
+      assert(json, 'friendId is not a friend of profileId');
+      return JSON.parse(json) as Friend;
     },
   };
 }

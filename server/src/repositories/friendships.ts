@@ -34,7 +34,8 @@ export function createFriendshipRepository(database: Database): FriendshipReposi
   return {
     findFriendId: (profileId, userId) => selectFriend.get(profileId, userId)?.friendId,
 
-    addFriendship: database.transaction((profileId: number, friendId: number, nowMs: number) => {
+    // The calls are synchronous, so no other request runs between the checks and the insert.
+    addFriendship(profileId, friendId, nowMs) {
       if (selectFriendship.get(profileId, friendId)) {
         return {isNew: false};
       }
@@ -46,7 +47,7 @@ export function createFriendshipRepository(database: Database): FriendshipReposi
       }
       insertFriendship.run({profileId, friendId, nowMs});
       return {isNew: true};
-    }),
+    },
 
     removeFriendship(profileId, friendId) {
       deleteFriendship.run(profileId, friendId);

@@ -15,24 +15,26 @@ const FROM_CURRENT_FRIENDS =
 export function createInboxRepository(database: Database): InboxRepository {
   const selectPage = database.prepare<[number, number, number], MessageRow>(`
     ${SELECT_MESSAGES} ${FROM_CURRENT_FRIENDS}
-    WHERE recipient_id = ? AND messages.id < ? ORDER BY messages.id DESC LIMIT ? + 1`);
+    WHERE recipient_id = ? AND sequence < ? ORDER BY sequence DESC LIMIT ? + 1`);
   const countUnread = database.prepare<[number], {count: number}>(`
     SELECT count(*) AS count FROM messages ${FROM_CURRENT_FRIENDS}
     WHERE recipient_id = ? AND read_at IS NULL`);
+  // message_id has no index. The scan starts at the newest message and stops at the match.
   const updateReadTime = database.prepare(`
     UPDATE messages SET read_at = coalesce(read_at, :nowMs)
-    WHERE message_id = lower(:messageId) AND recipient_id = :profileId`);
+    WHERE recipient_id = :profileId AND message_id = lower(:messageId)
+    ORDER BY sequence DESC LIMIT 1`);
 
   return {
     getPage(profileId, limit, cursor) {
-      const beforeRowId = cursor === undefined ? Number.MAX_SAFE_INTEGER : Number(cursor);
+      const beforeSequence = cursor === undefined ? Number.MAX_SAFE_INTEGER : Number(cursor);
       // The query returns one row beyond `limit` when another page follows.
-      const rows = selectPage.all(profileId, beforeRowId, limit);
+      const rows = selectPage.all(profileId, beforeSequence, limit);
       const cursorRow = rows.length > limit ? rows[limit - 1] : undefined;
       return {
         messages: rows.slice(0, limit).map(convertToMessage),
         unreadCount: countUnread.get(profileId)?.count ?? 0,
-        nextCursor: cursorRow ? String(cursorRow.rowId) : null,
+        nextCursor: cursorRow ? String(cursorRow.sequence) : null,
       };
     },
 

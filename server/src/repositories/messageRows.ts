@@ -1,21 +1,17 @@
 import {formatInstant} from '../domain/time.js';
 import type {Achievement, Message} from '../schemas/messages.js';
 
-export interface AchievementColumns {
+export interface MessageRow extends Omit<Message, 'achievement' | 'createdAt' | 'readAt'> {
+  sequence: number;
   achievementType: Achievement['type'] | null;
   achievementValue: number | null;
-}
-
-export interface MessageRow
-  extends AchievementColumns, Omit<Message, 'achievement' | 'createdAt' | 'readAt'> {
-  rowId: number;
   createdAt: number;
   readAt: number | null;
 }
 
 /** Selects MessageRow. Callers append their own joins and conditions. */
 export const SELECT_MESSAGES = `
-  SELECT messages.id AS rowId, message_id AS id, sender.user_id AS fromId,
+  SELECT sequence, message_id AS id, sender.user_id AS fromId,
     sender.display_name AS fromDisplayName, recipient.user_id AS toId, kind, prayer,
     prayer_date AS date, body, achievement_type AS achievementType,
     achievement_value AS achievementValue, messages.created_at AS createdAt, read_at AS readAt
@@ -23,7 +19,7 @@ export const SELECT_MESSAGES = `
   JOIN profiles AS sender ON sender.id = sender_id
   JOIN profiles AS recipient ON recipient.id = recipient_id`;
 
-export function convertToAchievement(row: AchievementColumns): Achievement | null {
+function convertToAchievement(row: MessageRow): Achievement | null {
   const {achievementType: type, achievementValue: value} = row;
   return type === null || value === null ? null : {type, value};
 }

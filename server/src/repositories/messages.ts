@@ -20,16 +20,18 @@ export interface MessageRepository {
 
 export function createMessageRepository(database: Database): MessageRepository {
   const countAchievementsSince = database.prepare<[number, number, number], {count: number}>(`
-    SELECT count(*) AS count FROM messages
+    SELECT count(*) AS count FROM messages INDEXED BY achievement_messages
     WHERE kind = 'achievement' AND sender_id = ? AND recipient_id = ? AND created_at > ?`);
   const insertMessage = database.prepare(`
-    INSERT INTO messages (message_id, sender_id, recipient_id, kind, prayer, prayer_date,
-      achievement_type, achievement_value, body, created_at)
-    VALUES (:messageId, :senderId, :recipientId, :kind, :prayer, :date,
-      :achievementType, :achievementValue, :body, :nowMs)
-    ON CONFLICT (sender_id, prayer_date, recipient_id, prayer) DO NOTHING`);
-  const selectByRowId = database.prepare<[number | bigint], MessageRow>(
-    `${SELECT_MESSAGES} WHERE messages.id = ?`,
+    INSERT INTO messages (recipient_id, sequence, sender_id, message_id, kind, prayer,
+      prayer_date, achievement_type, achievement_value, body, created_at)
+    VALUES (:recipientId,
+      (SELECT coalesce(max(sequence), 0) + 1 FROM messages WHERE recipient_id = :recipientId),
+      :senderId, :messageId, :kind, :prayer, :date, :achievementType, :achievementValue,
+      :body, :nowMs)
+    ON CONFLICT (sender_id, recipient_id, prayer_date, prayer) DO NOTHING`);
+  const selectNewest = database.prepare<[number], MessageRow>(
+    `${SELECT_MESSAGES} WHERE recipient_id = ? ORDER BY sequence DESC LIMIT 1`,
   );
 
   function isAtAchievementLimit({senderId, recipientId}: NewMessage, nowMs: number): boolean {
@@ -42,7 +44,7 @@ export function createMessageRepository(database: Database): MessageRepository {
       if (message.kind === 'achievement' && isAtAchievementLimit(message, nowMs)) {
         throw new ApiError('ACHIEVEMENT_LIMIT_REACHED');
       }
-      const {changes, lastInsertRowid} = insertMessage.run({
+      const {changes} = insertMessage.run({
         ...message,
         messageId: randomUUID(),
         achievementType: message.achievement?.type ?? null,
@@ -52,8 +54,8 @@ export function createMessageRepository(database: Database): MessageRepository {
       if (changes === 0) {
         throw new ApiError('ALREADY_NUDGED');
       }
-      const row = selectByRowId.get(lastInsertRowid);
-      assert(row, `Inserted message row ${lastInsertRowid} is missing`);
+      const row = selectNewest.get(message.recipientId);
+      assert(row, 'The inserted message is missing');
       return convertToMessage(row);
     },
   };

@@ -1,4 +1,3 @@
-import assert from 'node:assert/strict';
 import {ApiError} from '../domain/errors.js';
 import {normalizeInviteCode} from '../domain/inviteCode.js';
 import {MAX_UNKNOWN_INVITE_CODES_PER_HOUR} from '../domain/limits.js';
@@ -56,9 +55,10 @@ export function registerFriendRoutes(
     keyGenerator: request => request.profileId,
   });
 
-  app.get('/friends', {schema: LIST_FRIENDS}, ({profileId}) => ({
-    friends: [...friendList.listFriends(profileId, Date.now()).values()],
-  }));
+  app.get<{Reply: string}>('/friends', {schema: LIST_FRIENDS}, ({profileId}, reply) => {
+    reply.type('application/json; charset=utf-8');
+    return friendList.getFriendListJson(profileId, Date.now());
+  });
 
   app.post('/friends', {schema: ADD_FRIEND}, async ({profileId, body}, reply) => {
     // Only unknown codes count, but a caller at the limit must not learn that a guess is right.
@@ -73,10 +73,8 @@ export function registerFriendRoutes(
       throw new ApiError('UNKNOWN_INVITE_CODE');
     }
     const {isNew} = friendships.addFriendship(profileId, friendId, Date.now());
-    const friend = friendList.listFriends(profileId, Date.now()).get(friendId);
-    assert(friend, `Added friend ${friendId} is missing`);
     reply.code(isNew ? 201 : 200);
-    return friend;
+    return friendList.getFriend(profileId, friendId, Date.now());
   });
 
   app.delete('/friends/:id', {schema: REMOVE_FRIEND}, ({profileId, params}, reply) => {
