@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import type {Language} from './language';
 
 export const MAX_CITY_LABEL_LENGTH = 80;
 
@@ -15,3 +16,7 @@ export const savedLocationSchema = z.object({
   source: z.enum(['gps', 'manual']),
 });
 export type SavedLocation = z.infer<typeof savedLocationSchema>;
+
+export function getCityLabel({cityLabel, cityLabelAr}: SavedLocation, language: Language): string {
+  return language === 'ar' ? (cityLabelAr ?? cityLabel) : cityLabel;
+}

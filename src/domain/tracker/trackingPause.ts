@@ -1,0 +1,19 @@
+import {z} from 'zod';
+import {compareSlots, prayerSlotSchema, type PrayerSlot} from '../prayerSlot';
+
+/** Bounds are prayers, not instants, so a change of location or method never moves them. */
+export const trackingPauseSchema = z.object({
+  id: z.string(),
+  /** The first excused prayer. */
+  start: prayerSlotSchema,
+  /** The first prayer that is required again, or null while the pause is open. */
+  end: prayerSlotSchema.nullable(),
+  mutesAlerts: z.boolean(),
+});
+export type TrackingPause = z.infer<typeof trackingPauseSchema>;
+
+export function findPause(pauses: TrackingPause[], slot: PrayerSlot): TrackingPause | undefined {
+  return pauses.find(
+    ({start, end}) => compareSlots(start, slot) <= 0 && (!end || compareSlots(slot, end) < 0),
+  );
+}
