@@ -77,6 +77,12 @@ module.exports = defineConfig(
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', {allowExpressions: true}],
       '@typescript-eslint/no-empty-function': 'error',
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        {allowInterfaces: 'with-single-extends'},
+      ],
+      // Bundled data is required on first use, so it is not evaluated at start.
+      '@typescript-eslint/no-require-imports': ['error', {allow: ['\\.json$']}],
       '@typescript-eslint/no-non-null-assertion': 'error',
       'react-hooks/exhaustive-deps': 'error',
       'react-hooks/rules-of-hooks': 'error',

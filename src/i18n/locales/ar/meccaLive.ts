@@ -1,0 +1,1 @@
+export const meccaLive = {} as const;

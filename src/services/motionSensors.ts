@@ -1,0 +1,2 @@
+// PLACEHOLDER
+export type MotionSensors = object;

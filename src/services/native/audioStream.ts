@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type {AudioStream} from '../audioStream';
+
+export function createNativeAudioStream(): AudioStream {
+  return {};
+}

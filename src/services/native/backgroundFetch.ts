@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type {BackgroundFetch} from '../backgroundFetch';
+
+export function createNativeBackgroundFetch(): BackgroundFetch {
+  return {};
+}

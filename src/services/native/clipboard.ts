@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type {Clipboard} from '../clipboard';
+
+export function createNativeClipboard(): Clipboard {
+  return {};
+}

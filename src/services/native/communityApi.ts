@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type {CommunityApi} from '../communityApi';
+
+export function createNativeCommunityApi(): CommunityApi {
+  return {};
+}

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type {DocumentStore} from '../documentStore';
+
+export function createNativeDocumentStore(): DocumentStore {
+  return {};
+}

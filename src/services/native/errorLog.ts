@@ -1,0 +1,5 @@
+import type {ErrorLog} from '../errorLog';
+
+export function createNativeErrorLog(): ErrorLog {
+  return {recordError: error => console.error(error)};
+}

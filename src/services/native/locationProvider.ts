@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type {LocationProvider} from '../locationProvider';
+
+export function createNativeLocationProvider(): LocationProvider {
+  return {};
+}

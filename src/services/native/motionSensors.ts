@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type {MotionSensors} from '../motionSensors';
+
+export function createNativeMotionSensors(): MotionSensors {
+  return {};
+}

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type {NotificationScheduler} from '../notificationScheduler';
+
+export function createNativeNotificationScheduler(): NotificationScheduler {
+  return {};
+}

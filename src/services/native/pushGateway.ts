@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type {PushGateway} from '../pushGateway';
+
+export function createNativePushGateway(): PushGateway {
+  return {};
+}

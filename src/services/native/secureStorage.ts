@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type {SecureStorage} from '../secureStorage';
+
+export function createNativeSecureStorage(): SecureStorage {
+  return {};
+}

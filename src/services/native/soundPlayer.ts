@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type {SoundPlayer} from '../soundPlayer';
+
+export function createNativeSoundPlayer(): SoundPlayer {
+  return {};
+}

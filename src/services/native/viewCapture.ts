@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type {ViewCapture} from '../viewCapture';
+
+export function createNativeViewCapture(): ViewCapture {
+  return {};
+}

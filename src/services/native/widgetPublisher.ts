@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type {WidgetPublisher} from '../widgetPublisher';
+
+export function createNativeWidgetPublisher(): WidgetPublisher {
+  return {};
+}
