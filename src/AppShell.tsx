@@ -1,0 +1,45 @@
+import type {ReactElement} from 'react';
+import {StatusBar, StyleSheet, useColorScheme, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useStore} from 'zustand';
+import {StorageFailureBanner} from './components/StorageFailureBanner';
+import {StorageGate} from './components/StorageGate';
+import {SnackbarHost} from './components/ui';
+import {useAppContext} from './hooks/useAppContext';
+import {useLocale} from './hooks/useLocale';
+import {RootNavigator} from './navigation/RootNavigator';
+import {COLORS_BY_SCHEME, ColorSchemeContext, type ColorScheme} from './theme';
+
+/** Distance above the bottom inset that clears the tab bar or a screen's footer button. */
+const SNACKBAR_OFFSET = 72;
+
+function useActiveColorScheme(): ColorScheme {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const theme = useStore(useAppContext().stores.settings, state => state.data.theme);
+  return theme === 'system' ? systemScheme : theme;
+}
+
+/** Applies the theme and the layout direction. Direction is a style, so changing it needs no restart. */
+export function AppShell(): ReactElement {
+  const {stores} = useAppContext();
+  const {direction} = useLocale();
+  const insets = useSafeAreaInsets();
+  const colorScheme = useActiveColorScheme();
+  const backgroundColor = COLORS_BY_SCHEME[colorScheme].background;
+  return (
+    <ColorSchemeContext value={colorScheme}>
+      <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
+      <View style={[styles.shell, {direction, backgroundColor}]}>
+        <StorageGate requiredStores={[stores.settings]}>
+          <RootNavigator />
+          <StorageFailureBanner />
+        </StorageGate>
+        <SnackbarHost position={{bottom: insets.bottom + SNACKBAR_OFFSET}} />
+      </View>
+    </ColorSchemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  shell: {flex: 1},
+});

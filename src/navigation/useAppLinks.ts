@@ -1,0 +1,21 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect} from 'react';
+import {findLinkedTab} from '../domain/appLinks';
+import {useAppContext} from '../hooks/useAppContext';
+
+/** Opens the tab that a deep link names, at launch and while the app runs. */
+export function useAppLinks(): void {
+  const navigation = useNavigation();
+  const {deepLinks, errorLog} = useAppContext().services;
+
+  useEffect(() => {
+    function openUrl(url: string | null): void {
+      const tab = url === null ? undefined : findLinkedTab(url);
+      if (tab) {
+        navigation.navigate('Tabs', {screen: tab}, {pop: true});
+      }
+    }
+    deepLinks.getInitialUrl().then(openUrl, errorLog.recordError);
+    return deepLinks.subscribe(openUrl);
+  }, [navigation, deepLinks, errorLog]);
+}

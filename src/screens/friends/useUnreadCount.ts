@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function useUnreadCount(): number {
+  return 0;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+import type {FC} from 'react';
+
+export const UserDataSection: FC = () => null;
