@@ -1,0 +1,8 @@
+// PLACEHOLDER
+import type {BackgroundFetch} from '../../src/services/backgroundFetch';
+
+export type FakeBackgroundFetch = BackgroundFetch;
+
+export function createFakeBackgroundFetch(): FakeBackgroundFetch {
+  return {};
+}

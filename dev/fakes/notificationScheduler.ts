@@ -1,0 +1,9 @@
+// PLACEHOLDER
+import type {NotificationScheduler} from '../../src/services/notificationScheduler';
+import type {TextStore} from './textStore';
+
+export type FakeNotificationScheduler = NotificationScheduler;
+
+export const createFakeNotificationScheduler: (
+  entries: TextStore,
+) => FakeNotificationScheduler = () => ({});

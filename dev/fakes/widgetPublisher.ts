@@ -1,0 +1,8 @@
+// PLACEHOLDER
+import type {WidgetPublisher} from '../../src/services/widgetPublisher';
+
+export type FakeWidgetPublisher = WidgetPublisher;
+
+export function createFakeWidgetPublisher(): FakeWidgetPublisher {
+  return {};
+}

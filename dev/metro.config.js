@@ -1,0 +1,24 @@
+const path = require('node:path');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+
+const PAGE_ASSET_URL = '/assets/dev/index.html';
+
+module.exports = mergeConfig(getDefaultConfig(path.resolve(__dirname, '..')), {
+  resolver: {
+    platforms: ['web'],
+    resolverMainFields: ['browser', 'module', 'main'],
+    unstable_conditionNames: ['browser'],
+    resolveRequest: (context, moduleName, platform) =>
+      context.resolveRequest(
+        {...context, preferNativePlatform: false},
+        moduleName === 'react-native' ? 'react-native-web' : moduleName,
+        platform,
+      ),
+  },
+  serializer: {getModulesRunBeforeMainModule: () => [], getPolyfills: () => []},
+  server: {
+    port: Number(process.env.PREVIEW_PORT ?? 8090),
+    rewriteRequestUrl: url => (url.split('?')[0] === '/' ? PAGE_ASSET_URL : url),
+  },
+  transformer: {assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry'},
+});

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import {createFakeSoundPlayer, type FakeSoundPlayer} from '../../fakes/soundPlayer';
+
+export function createPreviewSoundPlayer(): FakeSoundPlayer {
+  return createFakeSoundPlayer();
+}

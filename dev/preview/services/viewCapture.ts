@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import {createFakeViewCapture, type FakeViewCapture} from '../../fakes/viewCapture';
+
+export function createPreviewViewCapture(): FakeViewCapture {
+  return createFakeViewCapture();
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+import type {Scenarios} from './scenario';
+
+export const QIBLA_SCENARIOS: Scenarios = {};

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+import type {Scenarios} from './scenario';
+
+export const SETTINGS_SCENARIOS: Scenarios = {};

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+import type {Scenarios} from './scenario';
+
+export const TRACKER_SCENARIOS: Scenarios = {};
