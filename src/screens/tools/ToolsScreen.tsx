@@ -1,4 +1,13 @@
-// PLACEHOLDER
-import type {FC} from 'react';
+import type {ReactElement} from 'react';
+import {Screen, TabHeader} from '../../components/ui';
+import {useLocale} from '../../hooks/useLocale';
+import {QiblaCard} from './qibla/QiblaCard';
 
-export const ToolsScreen: FC = () => null;
+export function ToolsScreen(): ReactElement {
+  const {t} = useLocale();
+  return (
+    <Screen header={<TabHeader title={t('common.tabs.Tools')} subtitle={t('tools.subtitle')} />}>
+      <QiblaCard />
+    </Screen>
+  );
+}

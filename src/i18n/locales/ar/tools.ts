@@ -1,1 +1,3 @@
-export const tools = {} as const;
+export const tools = {
+  subtitle: 'في متناول يدك',
+} as const;

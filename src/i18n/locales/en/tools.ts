@@ -1,1 +1,3 @@
-export const tools = {} as const;
+export const tools = {
+  subtitle: 'Close at hand',
+} as const;
