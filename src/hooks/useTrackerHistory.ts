@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 import {useStore} from 'zustand';
 import {getCurrentSlot} from '../domain/prayerTimeline';
 import type {TrackerHistory} from '../domain/tracker/prayerStatus';
+import {buildTrackerHistory} from '../tasks/tracker/getTrackerHistory';
 import {useAppContext} from './useAppContext';
 import {useNow} from './useNow';
 import {usePrayerCalendar} from './useSettings';
@@ -10,10 +11,10 @@ import {usePrayerCalendar} from './useSettings';
 export function useTrackerHistory(): TrackerHistory {
   const {stores} = useAppContext();
   const logsByMonth = useStore(stores.prayerLogs, state => state.logsByMonth);
-  const {pauses, trackingStart} = useStore(stores.tracking, state => state.data);
+  const tracking = useStore(stores.tracking, state => state.data);
   const {date, prayer} = getCurrentSlot(usePrayerCalendar(), useNow());
-  return useMemo(() => {
-    const currentSlot = {date, prayer};
-    return {logsByMonth, pauses, trackingStart: trackingStart ?? currentSlot, currentSlot};
-  }, [logsByMonth, pauses, trackingStart, date, prayer]);
+  return useMemo(
+    () => buildTrackerHistory(logsByMonth, tracking, {date, prayer}),
+    [logsByMonth, tracking, date, prayer],
+  );
 }

@@ -10,10 +10,11 @@ export const trackingSchema = z.object({
   trackingStart: prayerSlotSchema.nullable(),
   pauses: z.array(trackingPauseSchema),
 });
+export type Tracking = z.infer<typeof trackingSchema>;
 
 export interface TrackerStores {
   prayerLogs: PrayerLogStore;
-  tracking: PersistedStore<z.infer<typeof trackingSchema>>;
+  tracking: PersistedStore<Tracking>;
 }
 
 export function createTrackerStores(persistence: Persistence): TrackerStores {

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import type {IsoDate} from '../calendarDate';
 import {compareSlots, prayerSlotSchema, type PrayerSlot} from '../prayerSlot';
 
 /** Bounds are prayers, not instants, so a change of location or method never moves them. */
@@ -15,5 +16,18 @@ export type TrackingPause = z.infer<typeof trackingPauseSchema>;
 export function findPause(pauses: TrackingPause[], slot: PrayerSlot): TrackingPause | undefined {
   return pauses.find(
     ({start, end}) => compareSlots(start, slot) <= 0 && (!end || compareSlots(slot, end) < 0),
+  );
+}
+
+/** Returns the pauses that cover a prayer from `firstDate` to `lastDate`, inclusive. */
+export function listPausesBetween(
+  pauses: TrackingPause[],
+  firstDate: IsoDate,
+  lastDate: IsoDate,
+): TrackingPause[] {
+  return pauses.filter(
+    ({start, end}) =>
+      start.date <= lastDate &&
+      (!end || end.date > firstDate || (end.date === firstDate && end.prayer !== 'fajr')),
   );
 }
