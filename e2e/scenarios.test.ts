@@ -1,0 +1,21 @@
+import {expect, test} from '@playwright/test';
+import {APPEARANCES, visitScenarios} from './support/scenarioPages';
+import {listClippedTexts, listUnlabeledControls} from './support/screenAudit';
+
+test('every control in every scenario has a role and a name', async ({page}) => {
+  await visitScenarios(page, APPEARANCES.dark, async scenarioName => {
+    expect.soft(await page.evaluate(listUnlabeledControls), scenarioName).toEqual([]);
+  });
+});
+
+test.describe('on the smallest phone with 200% text', () => {
+  test.use({viewport: {width: 320, height: 568}});
+
+  for (const language of ['en', 'ar']) {
+    test(`no scenario clips its text in ${language}`, async ({page}) => {
+      await visitScenarios(page, {language, fontScale: '2'}, async scenarioName => {
+        expect.soft(await page.evaluate(listClippedTexts), scenarioName).toEqual([]);
+      });
+    });
+  }
+});
