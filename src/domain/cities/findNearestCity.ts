@@ -1,58 +1,48 @@
-import {calculateDistanceKm, type Coordinates} from '../geography';
+import type {Coordinates} from '../geography';
+import {findCandidates, type Candidate} from './findCandidates';
 import {loadCityTable} from './loadTables';
-import {readCity, readCoordinates, readRadiusKm} from './readCity';
-import {decodeInteger, INTEGER_WIDTH} from './tableEncoding';
-import type {City, CityTable} from './types';
+import {readCity, readTimeZone} from './readCity';
+import type {City} from './types';
 
 const MAX_DISTANCE_KM = 50;
-const KM_PER_LATITUDE_DEGREE = 111;
 /** How far a city's listed point may lie from its real centre. */
 const CENTER_TOLERANCE_KM = 2;
-
-interface Candidate {
-  id: number;
-  distanceKm: number;
-  /** Radius of the built-up area, estimated from the population. */
-  radiusKm: number;
-}
-
-function findCandidates(table: CityTable, coordinates: Coordinates): Candidate[] {
-  const marginDeg = MAX_DISTANCE_KM / KM_PER_LATITUDE_DEGREE;
-  const firstBand = Math.max(0, Math.floor(coordinates.latitude + 90 - marginDeg));
-  const lastBand = Math.floor(coordinates.latitude + 90 + marginDeg);
-  const idColumn = table.latitudeBands.slice(firstBand, lastBand + 1).join('');
-  const candidates: Candidate[] = [];
-  for (let offset = 0; offset < idColumn.length; offset += INTEGER_WIDTH) {
-    const id = decodeInteger(idColumn, offset);
-    const distanceKm = calculateDistanceKm(coordinates, readCoordinates(table, id));
-    if (distanceKm <= MAX_DISTANCE_KM) {
-      candidates.push({id, distanceKm, radiusKm: readRadiusKm(table, id)});
-    }
-  }
-  return candidates;
-}
+/** How much further than the nearest edge a city in the preferred zone may lie. */
+const BORDER_TOLERANCE_KM = 10;
 
 /** The tolerance lets a metropolis outrank an inner borough even at the borough's centre. */
 function getRelativeDistance({distanceKm, radiusKm}: Candidate): number {
   return (distanceKm + CENTER_TOLERANCE_KM) / radiusKm;
 }
 
+/** Returns 0 inside the city. */
 function getEdgeDistanceKm({distanceKm, radiusKm}: Candidate): number {
-  return distanceKm - radiusKm;
+  return Math.max(0, distanceKm - radiusKm);
+}
+
+function selectBestCandidate(candidates: Candidate[]): Candidate | undefined {
+  const [containingCity] = candidates
+    .filter(candidate => getEdgeDistanceKm(candidate) <= CENTER_TOLERANCE_KM)
+    .sort((first, second) => getRelativeDistance(first) - getRelativeDistance(second));
+  return (
+    containingCity ??
+    candidates.sort((first, second) => getEdgeDistanceKm(first) - getEdgeDistanceKm(second))[0]
+  );
 }
 
 /**
  * Returns the city that contains `coordinates`, else the one with the nearest edge, or null if no
- * centre is within 50 km. Near a border it can be in another country or time zone.
+ * centre is within 50 km. The table has no borders, so `preferredTimeZone` decides near one.
  */
-export function findNearestCity(coordinates: Coordinates): City | null {
+export function findNearestCity(coordinates: Coordinates, preferredTimeZone?: string): City | null {
   const table = loadCityTable();
-  const candidates = findCandidates(table, coordinates);
-  const [containingCity] = candidates
-    .filter(candidate => getEdgeDistanceKm(candidate) <= CENTER_TOLERANCE_KM)
-    .sort((first, second) => getRelativeDistance(first) - getRelativeDistance(second));
-  const bestCandidate =
-    containingCity ??
-    candidates.sort((first, second) => getEdgeDistanceKm(first) - getEdgeDistanceKm(second))[0];
+  const candidates = findCandidates(table, coordinates, MAX_DISTANCE_KM);
+  const maxEdgeDistanceKm = Math.min(...candidates.map(getEdgeDistanceKm)) + BORDER_TOLERANCE_KM;
+  const preferredCandidates = candidates.filter(
+    candidate =>
+      getEdgeDistanceKm(candidate) <= maxEdgeDistanceKm &&
+      readTimeZone(table, candidate.id) === preferredTimeZone,
+  );
+  const bestCandidate = selectBestCandidate(preferredCandidates) ?? selectBestCandidate(candidates);
   return bestCandidate ? readCity(table, bestCandidate.id) : null;
 }

@@ -27,10 +27,15 @@ export function readRegion(table: CityTable, id: number): RegionRecord {
   return getElement(table.regions, readColumn(table.regionColumn, id));
 }
 
+export function readTimeZone(table: CityTable, id: number): string {
+  const [, , , timeZoneIndex] = readRegion(table, id);
+  return getElement(table.timeZones, timeZoneIndex);
+}
+
 export function readCity(table: CityTable, id: number): City {
   const nameBlock = getElement(table.nameBlocks, Math.floor(id / NAME_BLOCK_SIZE));
   const names = getElement(nameBlock.split(';'), id % NAME_BLOCK_SIZE).split('|');
-  const [regionName, , countryCode, timeZoneIndex] = readRegion(table, id);
+  const [regionName, , countryCode] = readRegion(table, id);
   return {
     id,
     name: getElement(names, 0),
@@ -38,6 +43,6 @@ export function readCity(table: CityTable, id: number): City {
     region: regionName === '' ? null : regionName,
     countryCode,
     ...readCoordinates(table, id),
-    timeZone: getElement(table.timeZones, timeZoneIndex),
+    timeZone: readTimeZone(table, id),
   };
 }

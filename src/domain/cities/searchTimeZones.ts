@@ -14,12 +14,12 @@ function findOptionsByPrefixes(prefixes: string[]): TimeZoneOption[] {
 
 /**
  * Returns the zones that match a zone, country or city name, best match first. A blank `query`
- * returns every zone in order of IANA name.
+ * returns every zone, most populous first.
  */
 export function searchTimeZones(query: string): TimeZoneOption[] {
   const options = loadTimeZones().map(({option}) => option);
   if (query.trim() === '') {
-    return options.sort((first, second) => (first.timeZone < second.timeZone ? -1 : 1));
+    return options;
   }
   const words = toQueryWords(query);
   if (words.length === 0) {
