@@ -1,5 +1,26 @@
-// PLACEHOLDER
-import type {FC} from 'react';
-import {Button} from '../components/ui';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ReactElement} from 'react';
+import {CalculationStep} from '../screens/onboarding/CalculationStep';
+import {LocationStep} from '../screens/onboarding/LocationStep';
+import {ManualLocationStep} from '../screens/onboarding/ManualLocationStep';
+import {NotificationStep} from '../screens/onboarding/NotificationStep';
+import type {OnboardingRoutes} from '../screens/onboarding/onboardingRoutes';
+import {SoundStep} from '../screens/onboarding/SoundStep';
+import {WelcomeScreen} from '../screens/onboarding/WelcomeScreen';
+import {MethodScreen} from '../screens/settings/MethodScreen';
 
-export const OnboardingNavigator: FC = () => <Button label="Begin" onPress={() => undefined} />;
+const Stack = createNativeStackNavigator<OnboardingRoutes>();
+
+export function OnboardingNavigator(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      <Stack.Screen name="LocationStep" component={LocationStep} />
+      <Stack.Screen name="ManualLocationStep" component={ManualLocationStep} />
+      <Stack.Screen name="CalculationStep" component={CalculationStep} />
+      <Stack.Screen name="Method" component={MethodScreen} />
+      <Stack.Screen name="SoundStep" component={SoundStep} />
+      <Stack.Screen name="NotificationStep" component={NotificationStep} />
+    </Stack.Navigator>
+  );
+}

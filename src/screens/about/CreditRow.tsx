@@ -1,0 +1,28 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Text} from '../../components/ui';
+import {SPACING} from '../../theme';
+
+interface CreditRowProps {
+  title: string;
+  source: string;
+  terms: string;
+}
+
+export function CreditRow({title, source, terms}: CreditRowProps): ReactElement {
+  return (
+    <View accessible style={styles.row}>
+      <Text font="medium">{title}</Text>
+      <Text variant="small" color="textMuted" selectable>
+        {source}
+      </Text>
+      <Text variant="caption" font="bold" color="primary">
+        {terms}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {gap: 2, paddingVertical: SPACING.md},
+});

@@ -1,0 +1,64 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Lantern} from '../../components/artwork/Lantern';
+import {StarPattern} from '../../components/artwork/StarPattern';
+import {GradientFill, Text} from '../../components/ui';
+import {useLocale} from '../../hooks/useLocale';
+import {RADIUS, SPACING} from '../../theme';
+
+const MIN_LANTERN_HEIGHT = 96;
+const MAX_LANTERN_HEIGHT = 232;
+/** Height of the welcome screen's text and controls; the lantern takes the remainder. */
+const RESERVED_HEIGHT = 530;
+const PATTERN_SIZE = 430;
+
+export function WelcomeHero(): ReactElement {
+  const {t} = useLocale();
+  const insets = useSafeAreaInsets();
+  const freeHeight = useWindowDimensions().height - insets.top - insets.bottom - RESERVED_HEIGHT;
+  const lanternHeight = Math.min(MAX_LANTERN_HEIGHT, Math.max(MIN_LANTERN_HEIGHT, freeHeight));
+  return (
+    <View style={[styles.hero, {paddingTop: insets.top + SPACING.lg}]}>
+      <GradientFill />
+      <View style={styles.artwork}>
+        <View style={styles.pattern}>
+          <StarPattern size={PATTERN_SIZE} />
+        </View>
+        <Lantern height={lanternHeight} />
+      </View>
+      <Text
+        aria-hidden
+        variant="serif"
+        size={58}
+        maxScale={1}
+        color="onHeroAccent"
+        isCentered
+        style={styles.arabicName}>
+        {t('common.appName', {lng: 'ar'})}
+      </Text>
+      <Text role="heading" variant="display" size={34} color="onHero" isCentered>
+        {t('common.appName', {lng: 'en'})}
+      </Text>
+      <Text color="onHeroMuted" isCentered>
+        {t('onboarding.welcome.tagline')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.lg,
+    borderBottomLeftRadius: RADIUS.sheet,
+    borderBottomRightRadius: RADIUS.sheet,
+    overflow: 'hidden',
+  },
+  artwork: {alignItems: 'center', justifyContent: 'center'},
+  pattern: {position: 'absolute'},
+  // The hamza rises above the line box, and phones clip text at the view's edge.
+  arabicName: {paddingTop: SPACING.lg},
+});

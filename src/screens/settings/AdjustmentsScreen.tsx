@@ -1,0 +1,75 @@
+import {differenceInMinutes} from 'date-fns/differenceInMinutes';
+import type {ReactElement} from 'react';
+import {Button, ListSection, Screen, ScreenHeader, StarEmblem, Text} from '../../components/ui';
+import {PRAYERS, type Prayer} from '../../domain/prayer';
+import {DEFAULT_CALCULATION_SETTINGS, MAX_ADJUSTMENT_MIN} from '../../domain/prayerTimes';
+import {useAppContext} from '../../hooks/useAppContext';
+import {useLocale} from '../../hooks/useLocale';
+import {usePrayerCalendar} from '../../hooks/useSettings';
+import {StepperRow} from './StepperRow';
+import {useCalculation} from './useCalculation';
+
+const NO_ADJUSTMENTS = {adjustmentsMin: DEFAULT_CALCULATION_SETTINGS.adjustmentsMin};
+
+export function AdjustmentsScreen(): ReactElement {
+  const {t, formatTime} = useLocale();
+  const {snackbar} = useAppContext().stores;
+  const calendar = usePrayerCalendar();
+  const {calculation, changeCalculation, today, previewTimes} = useCalculation();
+  const {adjustmentsMin} = calculation;
+  const adjustedTimes = calendar.getTimes(today);
+  const calculatedTimes = previewTimes(NO_ADJUSTMENTS);
+
+  function describeTime(prayer: Prayer): string {
+    const time = formatTime(adjustedTimes[prayer], calendar);
+    if (adjustmentsMin[prayer] === 0) {
+      return time;
+    }
+    const appliedMin = differenceInMinutes(adjustedTimes[prayer], calculatedTimes[prayer]);
+    return appliedMin === adjustmentsMin[prayer]
+      ? t('settings.adjustments.moved', {
+          time,
+          calculatedTime: formatTime(calculatedTimes[prayer], calendar),
+        })
+      : t('settings.adjustments.limited', {time});
+  }
+
+  function resetAdjustments(): void {
+    changeCalculation(NO_ADJUSTMENTS);
+    snackbar.showSnackbar({
+      message: t('settings.adjustments.resetNotice'),
+      action: {label: t('common.undo'), onPress: () => changeCalculation({adjustmentsMin})},
+    });
+  }
+
+  return (
+    <Screen header={<ScreenHeader title={t('settings.adjustments.title')} />}>
+      <StarEmblem icon="mosque" size={104} />
+      <Text color="textMuted" isCentered>
+        {t('settings.adjustments.explanation', {limit: MAX_ADJUSTMENT_MIN})}
+      </Text>
+      <ListSection footnote={t('settings.adjustments.footnote')}>
+        {PRAYERS.map(prayer => (
+          <StepperRow
+            key={prayer}
+            title={t(`common.times.${prayer}`)}
+            subtitle={describeTime(prayer)}
+            value={adjustmentsMin[prayer]}
+            limit={MAX_ADJUSTMENT_MIN}
+            onChange={minutes =>
+              changeCalculation({adjustmentsMin: {...adjustmentsMin, [prayer]: minutes}})
+            }
+          />
+        ))}
+      </ListSection>
+      {PRAYERS.some(prayer => adjustmentsMin[prayer] !== 0) && (
+        <Button
+          variant="tonal"
+          icon="restore"
+          label={t('settings.adjustments.reset')}
+          onPress={resetAdjustments}
+        />
+      )}
+    </Screen>
+  );
+}
