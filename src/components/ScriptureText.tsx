@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {isQuranSource} from '../content/citation';
 import type {Quotation} from '../content/types';
 import type {ColorName} from '../theme';
 import {Text} from './ui';
@@ -11,7 +12,7 @@ interface ScriptureTextProps {
 
 /** The Arabic of a quotation, in the typeface that its source calls for. */
 export function ScriptureText({quotation, color, size}: ScriptureTextProps): ReactElement {
-  const variant = quotation.source.startsWith('Quran') ? 'quran' : 'scripture';
+  const variant = isQuranSource(quotation.source) ? 'quran' : 'scripture';
   return (
     <Text
       accessibilityLanguage="ar"

@@ -1,4 +1,52 @@
-// PLACEHOLDER
-import type {FC} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Card, Divider, Text} from '../../components/ui';
+import {getAuthoredText} from '../../content/authoredText';
+import {useAppContext} from '../../hooks/useAppContext';
+import {useIsLargeText} from '../../hooks/useFontScale';
+import {useLocale} from '../../hooks/useLocale';
+import {startLessonSync} from '../../tasks/grow/startLessonSync';
+import {SPACING} from '../../theme';
+import {ChallengeButton} from '../grow/challenge/ChallengeButton';
+import {useDailyChallenge} from '../grow/challenge/useDailyChallenge';
+import {CardLabel} from '../grow/content/CardLabel';
+import {CheckInSheet} from './CheckInSheet';
+import {GreetingButton} from './GreetingButton';
 
-export const CompanionCard: FC = () => null;
+export function CompanionCard(): ReactElement {
+  const context = useAppContext();
+  const [isCheckInOpen, setIsCheckInOpen] = useState(false);
+  // Today stays mounted behind every other screen, so this covers logs made anywhere.
+  useEffect(() => startLessonSync(context), [context]);
+
+  return (
+    <Card style={styles.card}>
+      <GreetingButton onPress={() => setIsCheckInOpen(true)} />
+      <Divider />
+      <ChallengeRow />
+      {isCheckInOpen && <CheckInSheet onClose={() => setIsCheckInOpen(false)} />}
+    </Card>
+  );
+}
+
+function ChallengeRow(): ReactElement {
+  const {language} = useLocale();
+  const {title, dailyChallenge} = useDailyChallenge();
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={[styles.challenge, !isLargeText && styles.row]}>
+      <View style={!isLargeText && styles.copy}>
+        <CardLabel label={title} />
+        <Text size={15}>{getAuthoredText(dailyChallenge.challenge, language)}</Text>
+      </View>
+      <ChallengeButton dailyChallenge={dailyChallenge} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {paddingVertical: 0},
+  challenge: {columnGap: SPACING.sm, paddingVertical: SPACING.md},
+  row: {flexDirection: 'row', alignItems: 'center'},
+  copy: {flex: 1},
+});

@@ -1,1 +1,117 @@
-export const companion = {} as const;
+export const companion = {
+  litPanes: {
+    none: 'Your lantern is ready',
+    one: 'One light is lit',
+    two: 'Two lights are lit',
+    three: 'Three lights are lit',
+    four: 'Four lights are lit',
+    five: 'All five. Alhamdulillah',
+  },
+  titles: {
+    eidAlFitr: 'Eid Mubarak',
+    eidAlAdha: 'Eid al-Adha Mubarak',
+    pause: 'A time to rest',
+    firstDay: 'Assalamu alaykum',
+    afterAbsence: 'Welcome back',
+    afterMiss: 'A fresh start',
+    friday: 'A blessed Friday',
+    ramadanDay: 'Ramadan Mubarak',
+    ramadanNight: 'A night of Ramadan',
+  },
+  messages: {
+    eidAlFitr: {
+      first: 'May Allah accept your Ramadan and fill your Eid with joy.',
+      second: 'May Allah accept from us and from you. Share the joy.',
+      third: 'The month is complete. May its light stay with you all year.',
+    },
+    eidAlAdha: {
+      first: 'May Allah accept from us and from you. Allahu akbar.',
+      second: 'These are days of takbir, giving and shared meals. Enjoy them.',
+      third: 'May your Eid be generous and your home full of peace.',
+    },
+    pause: {
+      first: 'Your progress is safe. Dua and dhikr are always open to you.',
+      second: 'Allah is as near today as on any day. Go gently.',
+      third: 'Your lantern will wait for you. A kind word is worship too.',
+    },
+    allFive: {
+      first: 'Your lantern is full. May Allah accept every prayer.',
+      second: 'Five times you came back today. Rest well.',
+      third: 'A whole day of prayer, from Fajr to Isha. Sleep in peace.',
+    },
+    allFiveInRamadan: {
+      first: 'Your lantern is full. Rest well before Suhoor.',
+      second: 'Five lights on a Ramadan night. May Allah accept them.',
+      third: 'Every pane is glowing. The night is open for dua.',
+    },
+    firstDay: {
+      first: 'This is your lantern. Each prayer you mark lights a pane.',
+      second: 'One prayer is all it takes to begin. Mark it, and a pane will glow.',
+      third: 'Your prayers light this lantern. Tap it whenever you need a word.',
+    },
+    afterAbsence: {
+      first: 'It’s good to have you here. Begin again with {{prayer}}.',
+      second: 'Awwab means one who keeps returning. And here you are.',
+      third: 'The door is always open. One prayer lights the lantern again.',
+    },
+    afterMiss: {
+      first: 'Every prayer is a new beginning. {{prayer}} can be yours.',
+      second: 'Allah’s mercy is wide. Carry on from {{prayer}}.',
+      third: 'Some days are full. {{prayer}} is a quiet place to return to.',
+    },
+    prayerDue: {
+      first: '{{prayer}} is here. A few quiet minutes will light a pane.',
+      second: 'It’s time for {{prayer}}. Everything else can wait a moment.',
+      third: '{{prayer}} has begun. Take a breath, and come as you are.',
+    },
+    friday: {
+      first: 'The best day of the week. Send blessings on the Prophet.',
+      second: 'A good day to sit with Surah al-Kahf, even a page of it.',
+      third: 'Friday holds an hour when dua is answered. Keep asking.',
+    },
+    ramadanDay: {
+      first: 'May the day be light for you, and your heart at ease.',
+      second: 'The month of the Quran. A few verses will brighten the day.',
+      third: 'Go gently, and save a dua for the minutes before Iftar.',
+    },
+    ramadanNight: {
+      first: 'These nights are precious. Even a little prayer is a lot.',
+      second: 'The gates of mercy are open. Ask for what you need.',
+      third: 'There is blessing in Suhoor, even in a sip of water.',
+    },
+    betweenPrayers: {
+      first: '{{prayer}} is next. May the hours until then be calm.',
+      second: 'One prayer at a time. See you at {{prayer}}.',
+      third: 'A little dhikr will keep you company until {{prayer}}.',
+    },
+  },
+  checkIn: {
+    open: 'Check in',
+    title: 'How is your heart today?',
+    subtitle: 'Your answer isn’t saved or sent.',
+    feelings: {
+      grateful: 'Grateful',
+      anxious: 'Anxious',
+      tired: 'Tired',
+      distant: 'Distant',
+      hopeful: 'Hopeful',
+    },
+    descriptions: {
+      grateful: 'I want to give thanks',
+      anxious: 'Something is weighing on me',
+      tired: 'I’m running low',
+      distant: 'I want to feel close again',
+      hopeful: 'I’m looking ahead',
+    },
+    responses: {
+      grateful: 'Alhamdulillah for that',
+      anxious: 'You’re not alone in this',
+      tired: 'Go gently today',
+      distant: 'He is always near',
+      hopeful: 'Hold on to that hope',
+    },
+    step: 'One small step',
+    another: 'Another',
+    changeFeeling: 'Choose another feeling',
+  },
+} as const;

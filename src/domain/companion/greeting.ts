@@ -1,0 +1,110 @@
+import {isFriday, listDates, shiftDate, toEpochDay} from '../calendarDate';
+import {getCyclicEntry} from '../grow/dailyContent';
+import {isTrackingPaused} from '../grow/isTrackingPaused';
+import {RAMADAN_MONTH} from '../hijri';
+import {getIslamicDay, type IslamicDay} from '../islamicDay';
+import {PRAYERS} from '../prayer';
+import type {PrayerCalendar} from '../prayerCalendar';
+import {getNextSlot, type PrayerSlot} from '../prayerSlot';
+import {
+  getPrayerStatus,
+  isPrayed,
+  listDayStatuses,
+  type TrackerHistory,
+} from '../tracker/prayerStatus';
+import {findEid, type Eid} from './eid';
+
+const ABSENCE_THRESHOLD_DAYS = 3;
+
+export const GREETING_VARIANTS = ['first', 'second', 'third'] as const;
+
+type ProgressKind =
+  'pause' | 'allFive' | 'allFiveInRamadan' | 'firstDay' | 'afterAbsence' | 'afterMiss';
+type TimeKind = 'prayerDue' | 'friday' | 'ramadanDay' | 'ramadanNight' | 'betweenPrayers';
+
+export interface Greeting {
+  kind: Eid | ProgressKind | TimeKind;
+  /** Changes with each prayer, and is stable in between. */
+  variant: (typeof GREETING_VARIANTS)[number];
+  prayedCount: number;
+  /** The prayer that is due, or else the next one. */
+  suggestedSlot: PrayerSlot;
+}
+
+function isAfterAbsence(history: TrackerHistory): boolean {
+  const firstDate = shiftDate(history.currentSlot.date, -ABSENCE_THRESHOLD_DAYS);
+  return listDates(firstDate, ABSENCE_THRESHOLD_DAYS)
+    .flatMap(date => listDayStatuses(history, date))
+    .every(status => status === 'missed');
+}
+
+/** True if the current prayer is marked missed, or both it and its predecessor are unprayed. */
+function isAfterMiss(history: TrackerHistory): boolean {
+  const {date, prayer} = history.currentSlot;
+  const statuses = [shiftDate(date, -1), date].flatMap(day => listDayStatuses(history, day));
+  const [previousStatus, currentStatus] = statuses.slice(
+    PRAYERS.length + PRAYERS.indexOf(prayer) - 1,
+  );
+  return (
+    currentStatus === 'missed' ||
+    (currentStatus === 'due' && (previousStatus === 'missed' || previousStatus === 'due'))
+  );
+}
+
+function findProgressKind(
+  history: TrackerHistory,
+  prayedCount: number,
+  {hijriDate}: IslamicDay,
+): ProgressKind | undefined {
+  if (isTrackingPaused(history)) {
+    return 'pause';
+  }
+  if (prayedCount === PRAYERS.length) {
+    return hijriDate.month === RAMADAN_MONTH ? 'allFiveInRamadan' : 'allFive';
+  }
+  if (prayedCount === 0 && history.currentSlot.date <= history.trackingStart.date) {
+    return 'firstDay';
+  }
+  if (prayedCount === 0 && isAfterAbsence(history)) {
+    return 'afterAbsence';
+  }
+  return isAfterMiss(history) ? 'afterMiss' : undefined;
+}
+
+function getTimeKind({date, hijriDate, isNight}: IslamicDay, isPrayerDue: boolean): TimeKind {
+  if (isPrayerDue) {
+    return 'prayerDue';
+  }
+  if (isFriday(date) && !isNight) {
+    return 'friday';
+  }
+  if (hijriDate.month === RAMADAN_MONTH) {
+    return isNight ? 'ramadanNight' : 'ramadanDay';
+  }
+  return 'betweenPrayers';
+}
+
+export function selectGreeting(
+  calendar: PrayerCalendar,
+  history: TrackerHistory,
+  now: Date,
+): Greeting {
+  const {currentSlot} = history;
+  const islamicDay = getIslamicDay(calendar, now);
+  const prayedCount = listDayStatuses(history, currentSlot.date).filter(isPrayed).length;
+  // Fajr stays the current prayer until Dhuhr, but its time ends at sunrise.
+  const hasFajrEnded =
+    currentSlot.prayer === 'fajr' && now >= calendar.getTimes(currentSlot.date).sunrise;
+  const isPrayerDue = !hasFajrEnded && getPrayerStatus(history, currentSlot) === 'due';
+  const variantIndex =
+    toEpochDay(currentSlot.date) * PRAYERS.length + PRAYERS.indexOf(currentSlot.prayer);
+  return {
+    kind:
+      findEid(calendar, now) ??
+      findProgressKind(history, prayedCount, islamicDay) ??
+      getTimeKind(islamicDay, isPrayerDue),
+    variant: getCyclicEntry(GREETING_VARIANTS, variantIndex),
+    prayedCount,
+    suggestedSlot: isPrayerDue ? currentSlot : getNextSlot(currentSlot),
+  };
+}

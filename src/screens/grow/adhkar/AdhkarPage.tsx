@@ -1,0 +1,29 @@
+import {memo, type ReactElement} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import Animated, {FadeIn} from 'react-native-reanimated';
+import {Card} from '../../../components/ui';
+import type {Dua} from '../../../content/types';
+import {useLocale} from '../../../hooks/useLocale';
+import {DURATION_MS, SPACING} from '../../../theme';
+import {ContentHeader} from '../content/ContentHeader';
+import {QuotationView} from '../content/QuotationView';
+
+export const AdhkarPage = memo(function AdhkarPage({dua}: {dua: Dua}): ReactElement {
+  const {language} = useLocale();
+  return (
+    <ScrollView key={dua.id} contentContainerStyle={styles.page}>
+      <Card style={styles.card}>
+        <ContentHeader entry={dua} label={dua.title[language]} />
+        <Animated.View entering={FadeIn.duration(DURATION_MS.medium)} style={styles.quotation}>
+          <QuotationView quotation={dua} />
+        </Animated.View>
+      </Card>
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  page: {flexGrow: 1, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm},
+  card: {flexGrow: 1},
+  quotation: {flexGrow: 1, justifyContent: 'center'},
+});
