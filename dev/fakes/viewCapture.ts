@@ -1,8 +1,10 @@
-// PLACEHOLDER
 import type {ViewCapture} from '../../src/services/viewCapture';
 
 export type FakeViewCapture = ViewCapture;
 
 export function createFakeViewCapture(): FakeViewCapture {
-  return {};
+  return {
+    capturePng: (_view, {widthPx, heightPx}) =>
+      Promise.resolve(`file:///capture-${widthPx}x${heightPx}.png`),
+  };
 }

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {prayerSlotSchema} from '../domain/prayerSlot';
+import {celebrationSchema, type Celebration} from '../domain/tracker/celebration';
 import {trackingPauseSchema} from '../domain/tracker/trackingPause';
 import {createPersistedStore, type PersistedStore} from './persistedStore';
 import type {Persistence} from './persistence';
@@ -15,6 +16,8 @@ export type Tracking = z.infer<typeof trackingSchema>;
 export interface TrackerStores {
   prayerLogs: PrayerLogStore;
   tracking: PersistedStore<Tracking>;
+  /** The latest milestone celebration; null before the first. */
+  celebration: PersistedStore<Celebration | null>;
 }
 
 export function createTrackerStores(persistence: Persistence): TrackerStores {
@@ -24,6 +27,11 @@ export function createTrackerStores(persistence: Persistence): TrackerStores {
       key: 'tracking',
       schema: trackingSchema,
       defaultData: {trackingStart: null, pauses: []},
+    }),
+    celebration: createPersistedStore(persistence, {
+      key: 'celebration',
+      schema: celebrationSchema.nullable(),
+      defaultData: null,
     }),
   };
 }

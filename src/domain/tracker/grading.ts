@@ -15,3 +15,18 @@ export function gradePrayer(
   }
   return now < getSlotStart(calendar, getNextSlot(slot)) ? 'onTime' : 'late';
 }
+
+/**
+ * Returns the other grade that a prayer logged at `now` may deserve, or null if there is no doubt:
+ * the user may have prayed long before logging, and Fajr's own time ends at sunrise.
+ */
+export function findCorrection(
+  calendar: PrayerCalendar,
+  slot: PrayerSlot,
+  now: Date,
+): Grade | null {
+  if (gradePrayer(calendar, slot, now) === 'late') {
+    return 'onTime';
+  }
+  return slot.prayer === 'fajr' && now >= calendar.getTimes(slot.date).sunrise ? 'late' : null;
+}

@@ -1,7 +1,7 @@
 import type {IsoDate} from '../calendarDate';
 import {PRAYERS} from '../prayer';
 import {compareSlots, type PrayerSlot} from '../prayerSlot';
-import {getDayLogs, type LogsByMonth, type LogStatus} from './prayerLog';
+import {getDayLogs, LOG_STATUSES, type LogsByMonth} from './prayerLog';
 import {findPause, type TrackingPause} from './trackingPause';
 
 /** Everything from which statuses, streaks and rates are derived. */
@@ -14,7 +14,14 @@ export interface TrackerHistory {
   currentSlot: PrayerSlot;
 }
 
-export type PrayerStatus = LogStatus | 'excused' | 'due' | 'upcoming' | 'untracked';
+export const PRAYER_STATUSES = [
+  ...LOG_STATUSES,
+  'excused',
+  'due',
+  'upcoming',
+  'untracked',
+] as const;
+export type PrayerStatus = (typeof PRAYER_STATUSES)[number];
 
 export function getPrayerStatus(history: TrackerHistory, slot: PrayerSlot): PrayerStatus {
   const log = getDayLogs(history.logsByMonth, slot.date)[slot.prayer];

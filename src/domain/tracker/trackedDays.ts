@@ -2,6 +2,9 @@ import {listDates, shiftDate, type IsoDate} from '../calendarDate';
 import {listDayStatuses, type PrayerStatus, type TrackerHistory} from './prayerStatus';
 import {listPausesBetween} from './trackingPause';
 
+export const WEEK_DAY_COUNT = 7;
+export const MONTH_DAY_COUNT = 30;
+
 export interface TrackedDay {
   date: IsoDate;
   /** In the order of `PRAYERS`. */

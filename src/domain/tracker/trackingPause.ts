@@ -31,3 +31,14 @@ export function listPausesBetween(
       (!end || end.date > firstDate || (end.date === firstDate && end.prayer !== 'fajr')),
   );
 }
+
+export function findOpenPause(pauses: TrackingPause[]): TrackingPause | undefined {
+  return pauses.find(({end}) => end === null);
+}
+
+/** Adds `pause`, or replaces the one with its id. A pause that covers no prayer is removed. */
+export function upsertPause(pauses: TrackingPause[], pause: TrackingPause): TrackingPause[] {
+  const otherPauses = pauses.filter(({id}) => id !== pause.id);
+  const isEmpty = pause.end !== null && compareSlots(pause.end, pause.start) <= 0;
+  return isEmpty ? otherPauses : [...otherPauses, pause];
+}

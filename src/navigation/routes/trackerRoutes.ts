@@ -1,6 +1,6 @@
-// PLACEHOLDER
+import {ShareScreen} from '../../screens/tracker/share/ShareScreen';
 import type {ScreenMap} from './screenMap';
 
-export type TrackerRoutes = Record<never, undefined>;
+export type TrackerRoutes = {ShareCard: undefined};
 
-export const TRACKER_SCREENS: ScreenMap<TrackerRoutes> = {};
+export const TRACKER_SCREENS: ScreenMap<TrackerRoutes> = {ShareCard: ShareScreen};

@@ -7,7 +7,8 @@ export function createNativeShareSheet(): ShareSheet {
       await Share.open({message: text, failOnCancel: false});
     },
     shareFile: async ({uri, mimeType}) => {
-      await Share.open({url: uri, type: mimeType, failOnCancel: false});
+      // Android writes a data URI to a file, and the FileProvider exposes only the internal cache.
+      await Share.open({url: uri, type: mimeType, failOnCancel: false, useInternalStorage: true});
     },
   };
 }

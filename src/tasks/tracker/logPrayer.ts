@@ -1,26 +1,31 @@
-import uuid from 'react-native-uuid';
 import type {PrayerSlot} from '../../domain/prayerSlot';
+import {getTrackingDate} from '../../domain/prayerTimeline';
+import {isDateEditable} from '../../domain/tracker/editWindow';
 import {gradePrayer, type Grade} from '../../domain/tracker/grading';
-import {getDayLogs} from '../../domain/tracker/prayerLog';
 import type {AppContext} from '../appContext';
+import {findLog, writeStatus} from './writeLog';
 
+/** `unavailable`: there is no location, the month is unread, or the date is past the edit window. */
 export type LogOutcome = Grade | 'notStarted' | 'alreadyLogged' | 'unavailable';
 
-/** Logs `slot` as prayed now. It never changes an existing log. */
-export function logPrayer({services, stores}: AppContext, slot: PrayerSlot): LogOutcome {
-  const calendar = stores.prayerCalendar.getState();
-  if (!calendar) {
+/** Logs `slot` as prayed now, replacing the status of an existing log. */
+export function writeGradedLog(
+  context: AppContext,
+  slot: PrayerSlot,
+): Exclude<LogOutcome, 'alreadyLogged'> {
+  const calendar = context.stores.prayerCalendar.getState();
+  const now = context.services.clock.getNow();
+  if (!calendar || !isDateEditable(slot.date, getTrackingDate(calendar, now))) {
     return 'unavailable';
   }
-  if (getDayLogs(stores.prayerLogs.getState().logsByMonth, slot.date)[slot.prayer]) {
-    return 'alreadyLogged';
-  }
-  const now = services.clock.getNow();
   const grade = gradePrayer(calendar, slot, now);
   if (grade === 'notStarted') {
     return grade;
   }
-  const log = {id: uuid.v4(), status: grade, loggedAt: now.getTime()};
-  const isSaved = stores.prayerLogs.updateDay(slot.date, logs => ({...logs, [slot.prayer]: log}));
-  return isSaved ? grade : 'unavailable';
+  return writeStatus(context, slot, grade) ? grade : 'unavailable';
+}
+
+/** Logs `slot` as prayed now. It never changes an existing log. */
+export function logPrayer(context: AppContext, slot: PrayerSlot): LogOutcome {
+  return findLog(context, slot) ? 'alreadyLogged' : writeGradedLog(context, slot);
 }

@@ -1,0 +1,33 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Lantern} from '../../components/artwork/Lantern';
+import {HeroCard, Text} from '../../components/ui';
+import {isPrayed, listDayStatuses, type TrackerHistory} from '../../domain/tracker/prayerStatus';
+import {useIsLargeText} from '../../hooks/useFontScale';
+import {useLocale} from '../../hooks/useLocale';
+import {SPACING} from '../../theme';
+
+/** Replaces the streak figures until the first complete day. */
+export function FirstDayHero({history}: {history: TrackerHistory}): ReactElement {
+  const {t} = useLocale();
+  const isLargeText = useIsLargeText();
+  const prayedCount = listDayStatuses(history, history.currentSlot.date).filter(isPrayed).length;
+  return (
+    <HeroCard style={!isLargeText && styles.row}>
+      <Lantern height={104} litPaneCount={prayedCount} />
+      <View style={styles.copy}>
+        <Text variant="heading" color="onHeroAccent">
+          {t('tracker.streak.notStartedTitle')}
+        </Text>
+        <Text variant="small" color="onHeroMuted">
+          {t('tracker.streak.notStarted')}
+        </Text>
+      </View>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md},
+  copy: {flexShrink: 1, gap: SPACING.xs},
+});
