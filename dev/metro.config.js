@@ -1,8 +1,6 @@
 const path = require('node:path');
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-const PAGE_ASSET_URL = '/assets/dev/index.html';
-
 module.exports = mergeConfig(getDefaultConfig(path.resolve(__dirname, '..')), {
   resolver: {
     platforms: ['web'],
@@ -16,9 +14,6 @@ module.exports = mergeConfig(getDefaultConfig(path.resolve(__dirname, '..')), {
       ),
   },
   serializer: {getModulesRunBeforeMainModule: () => [], getPolyfills: () => []},
-  server: {
-    port: Number(process.env.PREVIEW_PORT ?? 8090),
-    rewriteRequestUrl: url => (url.split('?')[0] === '/' ? PAGE_ASSET_URL : url),
-  },
+  server: {port: Number(process.env.PREVIEW_PORT ?? 8090)},
   transformer: {assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry'},
 });

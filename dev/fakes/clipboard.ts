@@ -1,8 +1,11 @@
-// PLACEHOLDER
 import type {Clipboard} from '../../src/services/clipboard';
+import {createRecorder, type Recorder} from './recorder';
 
-export type FakeClipboard = Clipboard;
+export interface FakeClipboard extends Clipboard {
+  copiedTexts: Recorder<string>;
+}
 
 export function createFakeClipboard(): FakeClipboard {
-  return {};
+  const copiedTexts = createRecorder<string>();
+  return {copiedTexts, copyText: copiedTexts.append};
 }

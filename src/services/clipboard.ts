@@ -1,2 +1,3 @@
-// PLACEHOLDER
-export type Clipboard = object;
+export interface Clipboard {
+  copyText: (text: string) => void;
+}

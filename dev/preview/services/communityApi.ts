@@ -1,7 +1,8 @@
-// PLACEHOLDER
+import {createHttpCommunityApi} from '../../../src/services/api/httpCommunityApi';
 import type {CommunityApi} from '../../../src/services/communityApi';
 
-/** The real HTTP client, addressed to the server that `npm run dev` starts on PORT. */
+/** The real HTTP client. `servePreview.js` writes the server's address into the page. */
 export function createPreviewCommunityApi(): CommunityApi {
-  return {};
+  const apiUrlTag = document.querySelector<HTMLMetaElement>('meta[name="api-url"]');
+  return createHttpCommunityApi(apiUrlTag?.content ?? null);
 }

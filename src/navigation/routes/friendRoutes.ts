@@ -1,6 +1,10 @@
-// PLACEHOLDER
+import {ProfileScreen} from '../../screens/friends/profile/ProfileScreen';
 import type {ScreenMap} from './screenMap';
 
-export type FriendRoutes = Record<never, undefined>;
+export type FriendRoutes = {
+  Profile: undefined;
+};
 
-export const FRIEND_SCREENS: ScreenMap<FriendRoutes> = {};
+export const FRIEND_SCREENS: ScreenMap<FriendRoutes> = {
+  Profile: ProfileScreen,
+};

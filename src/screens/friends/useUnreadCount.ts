@@ -1,4 +1,7 @@
-// PLACEHOLDER
+import {useStore} from 'zustand';
+import {useAppContext} from '../../hooks/useAppContext';
+
 export function useUnreadCount(): number {
-  return 0;
+  const {community} = useAppContext().stores;
+  return useStore(community, state => state.data.membership?.inbox.unreadCount ?? 0);
 }

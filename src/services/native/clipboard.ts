@@ -1,6 +1,6 @@
-// PLACEHOLDER
+import SystemClipboard from '@react-native-clipboard/clipboard';
 import type {Clipboard} from '../clipboard';
 
 export function createNativeClipboard(): Clipboard {
-  return {};
+  return {copyText: text => SystemClipboard.setString(text)};
 }

@@ -1,4 +1,6 @@
-// PLACEHOLDER
 import type {AppContext} from '../appContext';
+import {syncInBackground} from './syncCommunity';
 
-export const registerInboxFetch: (context: AppContext) => void = () => undefined;
+export function registerInboxFetch(context: AppContext): void {
+  context.services.backgroundFetch.registerHeadlessTask(() => syncInBackground(context));
+}

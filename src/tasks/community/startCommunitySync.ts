@@ -1,5 +1,50 @@
-// PLACEHOLDER
 import type {Unsubscribe} from '../../services/subscription';
+import {subscribeToInputs} from '../../store/derivedStore';
 import type {AppContext} from '../appContext';
+import {subscribeToForeground} from '../triggers';
+import {syncAutomatically, syncCommunity, syncInBackground} from './syncCommunity';
 
-export const startCommunitySync: (context: AppContext) => Unsubscribe = () => () => undefined;
+const POLL_INTERVAL_MS = 60_000;
+
+function startTriggers(context: AppContext): Unsubscribe {
+  const {appLifecycle, backgroundFetch, errorLog, networkMonitor, pushGateway} = context.services;
+
+  function syncIfActive(): void {
+    if (appLifecycle.isActive()) {
+      void syncAutomatically(context);
+    }
+  }
+
+  syncIfActive();
+  backgroundFetch.start(() => syncInBackground(context)).catch(errorLog.recordError);
+  const pollTimer = setInterval(syncIfActive, POLL_INTERVAL_MS);
+  const subscriptions = [
+    subscribeToForeground(context.stores, syncIfActive),
+    networkMonitor.subscribe(syncIfActive),
+    // The server times a push, so skipping one would let it probe for the prayer times.
+    pushGateway.onMessage(() => void syncCommunity(context)),
+  ];
+  return () => {
+    clearInterval(pollTimer);
+    subscriptions.forEach(unsubscribe => unsubscribe());
+  };
+}
+
+/** Keeps the lists current for as long as the user is a member. */
+export function startCommunitySync(context: AppContext): Unsubscribe {
+  const {community} = context.stores;
+  const isMember = (): boolean => community.getData().membership !== null;
+  let stopTriggers: Unsubscribe | undefined;
+
+  function updateTriggers(): void {
+    stopTriggers?.();
+    stopTriggers = isMember() ? startTriggers(context) : undefined;
+  }
+
+  updateTriggers();
+  const unsubscribe = subscribeToInputs([community], isMember, updateTriggers);
+  return () => {
+    unsubscribe();
+    stopTriggers?.();
+  };
+}

@@ -1,0 +1,43 @@
+import {PRAYERS} from '../prayer';
+import {compareSlots, getNextSlot, type PrayerSlot} from '../prayerSlot';
+import {getDayLogs} from '../tracker/prayerLog';
+import {getPrayerStatus, type TrackerHistory} from '../tracker/prayerStatus';
+import {findPause} from '../tracker/trackingPause';
+import type {Friend} from './friend';
+import type {Message} from './message';
+
+/** Returns the five prayers that a nudge can name. During Isha, Fajr is the coming one. */
+export function listNudgeSlots(currentSlot: PrayerSlot): PrayerSlot[] {
+  const nextSlot = getNextSlot(currentSlot);
+  return PRAYERS.map(prayer =>
+    prayer === nextSlot.prayer ? nextSlot : {date: currentSlot.date, prayer},
+  );
+}
+
+/** Returns when the user nudged `friend` for `slot`, or null. */
+export function findNudgeTime(friend: Friend, slot: PrayerSlot): Date | null {
+  const nudge = friend.recentNudges.find(sentNudge => compareSlots(sentNudge, slot) === 0);
+  return nudge ? new Date(nudge.createdAt) : null;
+}
+
+/** Returns null unless `message` is a nudge. */
+export function findNudgeSlot({kind, date, prayer}: Message): PrayerSlot | null {
+  return kind === 'nudge' && date !== null && prayer !== null ? {date, prayer} : null;
+}
+
+/** Returns true if `message` is a nudge for the current prayer, and that prayer is still due. */
+export function isCurrentNudge(message: Message, history: TrackerHistory): boolean {
+  const slot = findNudgeSlot(message);
+  return (
+    slot !== null &&
+    compareSlots(slot, history.currentSlot) === 0 &&
+    getPrayerStatus(history, slot) === 'due'
+  );
+}
+
+export function shouldNotifyOfNudge(slot: PrayerSlot, history: TrackerHistory): boolean {
+  const isPast = compareSlots(slot, history.currentSlot) < 0;
+  const isLogged = getDayLogs(history.logsByMonth, slot.date)[slot.prayer] !== undefined;
+  const isMuted = findPause(history.pauses, slot)?.mutesAlerts ?? false;
+  return !isPast && !isLogged && !isMuted;
+}

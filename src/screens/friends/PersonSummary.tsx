@@ -1,0 +1,46 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Text} from '../../components/ui';
+import {isolateText} from '../../domain/community/displayName';
+import {useIsLargeText} from '../../hooks/useFontScale';
+import {SPACING} from '../../theme';
+import {Avatar} from './Avatar';
+
+interface PersonSummaryProps {
+  name: string;
+  /** Shown after the name. */
+  badge: ReactNode;
+  /** The lines below the name. */
+  children: ReactNode;
+}
+
+export function PersonSummary({name, badge, children}: PersonSummaryProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={styles.summary}>
+      {!isLargeText && <Avatar name={name} />}
+      <View style={styles.copy}>
+        <View style={styles.nameLine}>
+          <Text font="bold" style={styles.name}>
+            {isolateText(name)}
+          </Text>
+          {badge}
+        </View>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
+  copy: {flex: 1},
+  nameLine: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  name: {flexShrink: 1},
+});

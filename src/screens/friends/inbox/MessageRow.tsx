@@ -1,0 +1,49 @@
+import {memo, useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Badge, Button, Icon, Text} from '../../../components/ui';
+import type {Message} from '../../../domain/community/message';
+import {findNudgeSlot, isCurrentNudge} from '../../../domain/community/nudge';
+import {useLocale} from '../../../hooks/useLocale';
+import {useTrackerHistory} from '../../../hooks/useTrackerHistory';
+import {formatNudge, formatReceivedAchievement} from '../../../tasks/community/messageText';
+import {SPACING} from '../../../theme';
+import {PersonSummary} from '../PersonSummary';
+import {useAgeFormatter} from '../useAgeFormatter';
+import {usePrayedAction} from './usePrayedAction';
+
+export const MessageRow = memo(function MessageRow({message}: {message: Message}): ReactElement {
+  const locale = useLocale();
+  const formatAge = useAgeFormatter();
+  const history = useTrackerHistory();
+  const prayedAction = usePrayedAction(history.currentSlot);
+  // Opening the inbox marks the message read; its badge stays for this visit.
+  const [isNew] = useState(message.readAt === null);
+  const slot = findNudgeSlot(message);
+  return (
+    <>
+      <PersonSummary
+        name={message.fromDisplayName}
+        badge={isNew && <Badge variant="accent" label={locale.t('friends.inbox.new')} />}>
+        <View style={styles.content}>
+          <Icon
+            name={slot ? 'bell-ring-outline' : 'trophy-outline'}
+            color={slot ? 'primary' : 'accentText'}
+            size={16}
+          />
+          <Text variant="small" style={styles.text}>
+            {slot ? formatNudge(locale, slot) : formatReceivedAchievement(locale, message)}
+          </Text>
+        </View>
+        <Text variant="caption" color="textMuted">
+          {formatAge(message.createdAt)}
+        </Text>
+      </PersonSummary>
+      {isCurrentNudge(message, history) && <Button isCompact {...prayedAction} />}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  content: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
+  text: {flexShrink: 1},
+});

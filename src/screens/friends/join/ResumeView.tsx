@@ -1,0 +1,34 @@
+import {useState, type ReactElement} from 'react';
+import {Button, EmptyState, StarEmblem} from '../../../components/ui';
+import {useAppContext} from '../../../hooks/useAppContext';
+import {useLocale} from '../../../hooks/useLocale';
+import {resumeProfile} from '../../../tasks/community/joinCommunity';
+import {ConnectionBanner} from '../ConnectionBanner';
+import {ErrorBanner} from '../ErrorBanner';
+import {LeaveDialog} from '../profile/LeaveDialog';
+import {useServerAction} from '../useServerAction';
+
+export function ResumeView(): ReactElement {
+  const {t} = useLocale();
+  const context = useAppContext();
+  const [isDeleting, setIsDeleting] = useState(false);
+  const resume = useServerAction(() => resumeProfile(context));
+  return (
+    <>
+      <ConnectionBanner />
+      <EmptyState
+        illustration={<StarEmblem icon="account-key-outline" />}
+        title={t('friends.resume.title')}
+        message={t('friends.resume.message')}
+      />
+      <ErrorBanner message={resume.errorMessage} />
+      <Button label={t('friends.resume.action')} isBusy={resume.isPending} onPress={resume.start} />
+      <Button
+        variant="danger"
+        label={t('friends.resume.delete')}
+        onPress={() => setIsDeleting(true)}
+      />
+      {isDeleting && <LeaveDialog onClose={() => setIsDeleting(false)} />}
+    </>
+  );
+}
