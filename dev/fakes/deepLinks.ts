@@ -1,20 +1,12 @@
 import type {DeepLinks} from '../../src/services/deepLinks';
-import {createEmitter} from './emitter';
+import {createLinkSource} from '../../src/services/native/linkSource';
 
 export interface FakeDeepLinks extends DeepLinks {
-  setInitialUrl: (url: string) => void;
+  /** Before the app is mounted, `url` becomes the launch URL. */
   openUrl: (url: string) => void;
 }
 
 export function createFakeDeepLinks(): FakeDeepLinks {
-  const {emit, subscribe} = createEmitter<string>();
-  let initialUrl: string | null = null;
-  return {
-    getInitialUrl: () => Promise.resolve(initialUrl),
-    setInitialUrl: url => {
-      initialUrl = url;
-    },
-    openUrl: emit,
-    subscribe,
-  };
+  const {emitUrl, ...links} = createLinkSource(() => Promise.resolve(null));
+  return {...links, openUrl: emitUrl};
 }

@@ -54,12 +54,13 @@ export interface FakeServices extends Services {
 export function createFakeServices(
   openTextStore: OpenTextStore = openMemoryTextStore,
 ): FakeServices {
+  const clock = createFakeClock();
   return {
     appLifecycle: createFakeAppLifecycle(),
     audioStream: createFakeAudioStream(),
     backgroundFetch: createFakeBackgroundFetch(),
     clipboard: createFakeClipboard(),
-    clock: createFakeClock(),
+    clock,
     communityApi: createFakeCommunityApi(),
     deepLinks: createFakeDeepLinks(),
     documentStore: createFakeDocumentStore(),
@@ -69,7 +70,10 @@ export function createFakeServices(
     locationProvider: createFakeLocationProvider(openTextStore('locationProvider')),
     motionSensors: createFakeMotionSensors(),
     networkMonitor: createFakeNetworkMonitor(),
-    notificationScheduler: createFakeNotificationScheduler(openTextStore('notificationScheduler')),
+    notificationScheduler: createFakeNotificationScheduler(
+      openTextStore('notificationScheduler'),
+      clock,
+    ),
     pushGateway: createFakePushGateway(),
     secureStorage: createFakeSecureStorage(openTextStore('secureStorage')),
     shareSheet: createFakeShareSheet(),

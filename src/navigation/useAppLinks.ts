@@ -3,10 +3,10 @@ import {useEffect} from 'react';
 import {findLinkedTab} from '../domain/appLinks';
 import {useAppContext} from '../hooks/useAppContext';
 
-/** Opens the tab that a deep link names, at launch and while the app runs. */
+/** Opens the tab that a deep link or a tapped notification names, at launch and while the app runs. */
 export function useAppLinks(): void {
   const navigation = useNavigation();
-  const {deepLinks, errorLog} = useAppContext().services;
+  const {deepLinks, notificationScheduler, errorLog} = useAppContext().services;
 
   useEffect(() => {
     function openUrl(url: string | null): void {
@@ -15,7 +15,10 @@ export function useAppLinks(): void {
         navigation.navigate('Tabs', {screen: tab}, {pop: true});
       }
     }
-    deepLinks.getInitialUrl().then(openUrl, errorLog.recordError);
-    return deepLinks.subscribe(openUrl);
-  }, [navigation, deepLinks, errorLog]);
+    const subscriptions = [deepLinks, notificationScheduler.links].map(links => {
+      links.takeLaunchUrl().then(openUrl, errorLog.recordError);
+      return links.subscribe(openUrl);
+    });
+    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  }, [navigation, deepLinks, notificationScheduler, errorLog]);
 }

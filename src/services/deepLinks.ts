@@ -1,7 +1,7 @@
 import type {Unsubscribe} from './subscription';
 
 export interface DeepLinks {
-  /** Returns the URL that launched the app, or null. */
-  getInitialUrl: () => Promise<string | null>;
+  /** Returns the URL that opened the app, or null. Each URL is returned only once. */
+  takeLaunchUrl: () => Promise<string | null>;
   subscribe: (listener: (url: string) => void) => Unsubscribe;
 }

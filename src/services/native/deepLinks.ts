@@ -1,12 +1,9 @@
 import {Linking} from 'react-native';
 import type {DeepLinks} from '../deepLinks';
+import {createLinkSource} from './linkSource';
 
 export function createNativeDeepLinks(): DeepLinks {
-  return {
-    getInitialUrl: () => Linking.getInitialURL(),
-    subscribe: listener => {
-      const subscription = Linking.addEventListener('url', ({url}) => listener(url));
-      return () => subscription.remove();
-    },
-  };
+  const links = createLinkSource(() => Linking.getInitialURL());
+  Linking.addEventListener('url', ({url}) => links.emitUrl(url));
+  return links;
 }

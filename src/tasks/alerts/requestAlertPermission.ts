@@ -1,6 +1,9 @@
-// PLACEHOLDER
 import type {AppContext} from '../appContext';
+import {refreshAlertPermissions} from './refreshAlertPermissions';
 
 /** Shows the system's notification prompt and resolves with whether alerts are allowed. */
-export const requestAlertPermission: (context: AppContext) => Promise<boolean> = () =>
-  Promise.resolve(true);
+export async function requestAlertPermission(context: AppContext): Promise<boolean> {
+  await context.services.notificationScheduler.requestPermission();
+  const {notifications} = await refreshAlertPermissions(context);
+  return notifications === 'granted';
+}
