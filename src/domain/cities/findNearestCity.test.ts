@@ -21,6 +21,21 @@ describe('findNearestCity', () => {
     expect(findNearestCity({latitude, longitude}).name).toBe(name);
   });
 
+  it.each([
+    ['Windsor', 'America/Toronto', 42.3149, -83.0364],
+    ['Detroit', 'America/Detroit', 42.3314, -83.0458],
+    ['Singapore', 'Asia/Singapore', 1.436, 103.786],
+    ['Johor Bahru', 'Asia/Kuala_Lumpur', 1.4655, 103.7578],
+  ])('selects %s at a border for the zone %s', (name, timeZone, latitude, longitude) => {
+    expect(findNearestCity({latitude, longitude}, timeZone).name).toBe(name);
+  });
+
+  it('ignores a preferred zone whose cities are much further away', () => {
+    expect(findNearestCity({latitude: 50.95, longitude: 1.86}, 'Europe/London').name).toBe(
+      'Calais',
+    );
+  });
+
   it('returns a city up to 50 km away', () => {
     expect(findNearestCity({latitude: -24.14, longitude: 133.88}).name).toBe('Alice Springs');
     expect(findNearestCity({latitude: -24.16, longitude: 133.88})).toBeNull();

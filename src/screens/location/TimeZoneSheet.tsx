@@ -60,6 +60,11 @@ export function TimeZoneSheet({
             onPress={() => onSelect(timeZone)}
           />
         ))}
+        {options.length > MAX_ROW_COUNT && (
+          <Text variant="small" color="textMuted" isCentered>
+            {t('location.timeZone.more')}
+          </Text>
+        )}
         {options.length === 0 && (
           <Text aria-live="polite" color="textMuted" isCentered>
             {t('location.timeZone.noMatch')}

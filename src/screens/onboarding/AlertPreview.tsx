@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Lantern} from '../../components/artwork/Lantern';
 import {HeroCard, Text} from '../../components/ui';
 import {getNextSlot} from '../../domain/prayerSlot';
@@ -9,15 +9,29 @@ import {useNow} from '../../hooks/useNow';
 import {useCityLabel, usePrayerCalendar} from '../../hooks/useSettings';
 import {createThemedStyles, RADIUS, SPACING} from '../../theme';
 
-/** A drawing of the next prayer's notification. */
+const MIN_WINDOW_HEIGHT_FOR_CLOCK = 640;
+
+/** A drawing of the lock screen as the next prayer starts. */
 export function AlertPreview(): ReactElement {
   const styles = useStyles();
-  const {t, formatTime, formatTimeName} = useLocale();
+  const {t, formatDate, formatTime, formatTimeName} = useLocale();
   const calendar = usePrayerCalendar();
   const cityLabel = useCityLabel();
   const {date, prayer} = getNextSlot(getCurrentSlot(calendar, useNow()));
+  const time = formatTime(calendar.getTimes(date)[prayer], calendar);
+  const hasClock = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_CLOCK;
   return (
     <View style={styles.stack}>
+      {hasClock && (
+        <View style={styles.clock}>
+          <Text font="medium" color="onHeroMuted" maxScale={1} isCentered>
+            {formatDate(date, 'weekdayDayMonth')}
+          </Text>
+          <Text variant="display" size={60} color="onHero" maxScale={1} isCentered>
+            {time}
+          </Text>
+        </View>
+      )}
       <View style={styles.notification}>
         <HeroCard pattern="none" style={styles.appIcon}>
           <Lantern height={40} />
@@ -31,7 +45,7 @@ export function AlertPreview(): ReactElement {
           </Text>
         </View>
         <Text variant="caption" color="textMuted" maxScale={1}>
-          {formatTime(calendar.getTimes(date)[prayer], calendar)}
+          {time}
         </Text>
       </View>
       <View style={styles.olderNotification} />
@@ -42,6 +56,7 @@ export function AlertPreview(): ReactElement {
 
 const useStyles = createThemedStyles(colors => ({
   stack: {width: '88%', maxWidth: 340, alignItems: 'center'},
+  clock: {marginBottom: SPACING.lg},
   notification: {
     alignSelf: 'stretch',
     flexDirection: 'row',

@@ -19,7 +19,7 @@ export function WelcomeHero(): ReactElement {
   const freeHeight = useWindowDimensions().height - insets.top - insets.bottom - RESERVED_HEIGHT;
   const lanternHeight = Math.min(MAX_LANTERN_HEIGHT, Math.max(MIN_LANTERN_HEIGHT, freeHeight));
   return (
-    <View style={[styles.hero, {paddingTop: insets.top + SPACING.lg}]}>
+    <View style={[styles.hero, {paddingTop: insets.top + SPACING.xxl}]}>
       <GradientFill />
       <View style={styles.artwork}>
         <View style={styles.pattern}>
@@ -30,7 +30,7 @@ export function WelcomeHero(): ReactElement {
       <Text
         aria-hidden
         variant="serif"
-        size={58}
+        size={48}
         maxScale={1}
         color="onHeroAccent"
         isCentered
@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   artwork: {alignItems: 'center', justifyContent: 'center'},
-  pattern: {position: 'absolute'},
+  pattern: {position: 'absolute', paddingTop: SPACING.xl},
   // The hamza rises above the line box, and phones clip text at the view's edge.
   arabicName: {paddingTop: SPACING.lg},
 });

@@ -1,6 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {ListRow, ListSection} from '../../components/ui';
+import {ListSection} from '../../components/ui';
 import {convertToHijriDate, MAX_HIJRI_OFFSET_DAYS} from '../../domain/hijri';
 import {useLocale} from '../../hooks/useLocale';
 import {StepperRow} from './StepperRow';
@@ -8,15 +7,9 @@ import {useCalculation} from './useCalculation';
 
 export function CalendarSection(): ReactElement {
   const {t, formatHijriDate} = useLocale();
-  const navigation = useNavigation();
   const {calculation, changeCalculation, today} = useCalculation();
   return (
     <ListSection title={t('settings.calendar')} footnote={t('settings.hijri.footnote')}>
-      <ListRow
-        icon="calendar-month-outline"
-        title={t('settings.timetable.title')}
-        onPress={() => navigation.navigate('Timetable')}
-      />
       <StepperRow
         title={t('settings.hijri.title')}
         subtitle={formatHijriDate(convertToHijriDate(today, calculation.hijriOffset))}

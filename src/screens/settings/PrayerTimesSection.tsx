@@ -52,6 +52,11 @@ export function PrayerTimesSection(): ReactElement {
           }
           onPress={() => navigation.navigate('Adjustments')}
         />
+        <ListRow
+          icon="calendar-month-outline"
+          title={t('settings.timetable.title')}
+          onPress={() => navigation.navigate('Timetable')}
+        />
       </ListSection>
       {openSheet === 'asrSchool' && <AsrSchoolSheet onClose={closeSheet} />}
       {openSheet === 'highLatitude' && <HighLatitudeSheet onClose={closeSheet} />}

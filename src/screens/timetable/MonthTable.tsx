@@ -1,15 +1,15 @@
 import {memo, useRef, type ReactElement} from 'react';
 import {ScrollView, StyleSheet, View, type LayoutChangeEvent} from 'react-native';
-import {Card, Text} from '../../components/ui';
+import {Card} from '../../components/ui';
 import {listMonthDates, type IsoDate, type IsoMonth} from '../../domain/calendarDate';
 import {convertToHijriDate} from '../../domain/hijri';
 import {useIsLargeText} from '../../hooks/useFontScale';
-import {useLocale} from '../../hooks/useLocale';
 import {usePrayerCalendar} from '../../hooks/useSettings';
 import {SPACING} from '../../theme';
 import {ColumnHeader} from './ColumnHeader';
 import {DayRow} from './DayRow';
 import {HijriMonthHeading} from './HijriMonthHeading';
+import {TableLegend} from './TableLegend';
 
 /** Space left above today's row by the initial scroll. */
 const TODAY_SCROLL_MARGIN = 88;
@@ -20,7 +20,6 @@ interface MonthTableProps {
 }
 
 export const MonthTable = memo(function MonthTable({month, today}: MonthTableProps): ReactElement {
-  const {t} = useLocale();
   const calendar = usePrayerCalendar();
   const isLargeText = useIsLargeText();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -49,11 +48,7 @@ export const MonthTable = memo(function MonthTable({month, today}: MonthTablePro
           })}
         </ScrollView>
       </Card>
-      {dates.some(date => calendar.getTimes(date).isEstimated) && (
-        <Text variant="caption" color="textMuted" maxScale={1.4} style={styles.legend}>
-          {t('settings.timetable.estimatedLegend')}
-        </Text>
-      )}
+      <TableLegend dates={dates} />
     </>
   );
 });
@@ -61,5 +56,4 @@ export const MonthTable = memo(function MonthTable({month, today}: MonthTablePro
 const styles = StyleSheet.create({
   table: {flex: 1, margin: SPACING.sm, marginTop: 0, padding: 0, overflow: 'hidden'},
   rows: {padding: SPACING.xs},
-  legend: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm},
 });

@@ -2,7 +2,7 @@ import {StyleSheet, useWindowDimensions} from 'react-native';
 import {SIZE} from '../../theme';
 
 /** The window width at which the eight columns fit their text at its nominal size. */
-const NOMINAL_WIDTH = 380;
+const NOMINAL_WIDTH = 390;
 
 interface CellTextProps {
   size: number;
@@ -22,7 +22,7 @@ export function useCellTextProps(): (nominalSize: number) => CellTextProps {
 
 export const columnStyles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center'},
-  date: {flex: 0.85},
-  hijriDay: {flex: 0.65},
+  date: {flex: 1},
+  hijriDay: {flex: 0.6},
   time: {flex: 1},
 });

@@ -65,6 +65,7 @@ export const location = {
     placeholder: 'Choose',
     hint: 'Prayer times are shown on this clock.',
     search: 'Search by city or country',
+    more: 'Search to find any other time zone.',
     noMatch: 'No time zone matches. Try your country or its capital.',
     errors: {
       required: 'Choose a time zone.',

@@ -12,7 +12,7 @@ export const onboarding = {
   location: {
     title: 'Where do you pray?',
     message: 'Awwab uses your location to work out prayer times and the Qibla, at home and away.',
-    privacy: 'Your location never leaves this phone.',
+    privacy: 'Awwab never sends your location anywhere.',
   },
   calculation: {
     title: 'Your prayer times',

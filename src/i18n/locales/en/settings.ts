@@ -90,6 +90,10 @@ export const settings = {
     hijriColumn: 'Hijri',
     today: 'Today',
     estimated: 'Estimated',
+    suhoorLegend_one:
+      'Suhoor ends {{count}} minute before the Fajr shown, which you have adjusted.',
+    suhoorLegend_other:
+      'Suhoor ends {{count}} minutes before the Fajr shown, which you have adjusted.',
     estimatedLegend:
       '* Estimated. With no usable sunrise or sunset, these days follow latitude 48°.',
   },
