@@ -27,7 +27,6 @@ const UNAIDED_FIELD_TIME_CONSTANT_S = 0.1;
 
 /** A measured field this far from the gyroscope's prediction is an outlier. */
 const OUTLIER_RESIDUAL_MICROTESLA = 10;
-/** Outliers that last longer than this mean that the estimate is wrong, not the measurement. */
 const MAX_OUTLIER_DURATION_S = 2;
 /** Across a longer gap the rotation is unknown. */
 const MAX_SAMPLE_GAP_S = 0.3;
@@ -39,6 +38,7 @@ interface ReferenceVectors {
 }
 
 export interface Attitude extends ReferenceVectors {
+  startMs: number;
   timestampMs: number;
   gyroscopeBias: Vector;
   sampleCount: number;
@@ -52,7 +52,15 @@ export function calculateEast({gravity, field}: ReferenceVectors): Vector {
 
 function initializeAttitude(sample: MotionSample, gyroscopeBias: Vector): Attitude {
   const {timestampMs, accelerometer: gravity, magnetometer: field} = sample;
-  return {timestampMs, gravity, field, gyroscopeBias, sampleCount: 1, outlierDurationS: 0};
+  return {
+    startMs: timestampMs,
+    timestampMs,
+    gravity,
+    field,
+    gyroscopeBias,
+    sampleCount: 1,
+    outlierDurationS: 0,
+  };
 }
 
 /** The Cauchy weight: 1 at zero, 0.5 at `scale`, and tending to 0 beyond it. */
@@ -117,6 +125,7 @@ function fuseSample(
   const biasGain = (speedup * fieldWeight) / BIAS_TIME_CONSTANT_S;
   const isOutlier = residual > OUTLIER_RESIDUAL_MICROTESLA;
   return {
+    startMs: previous.startMs,
     timestampMs: sample.timestampMs,
     gravity,
     field,
@@ -126,6 +135,12 @@ function fuseSample(
   };
 }
 
+/** Outliers that persist, or outlast the samples before them, mean that the estimate is wrong. */
+function hasDiverged({startMs, timestampMs, outlierDurationS}: Attitude): boolean {
+  const ageS = (timestampMs - startMs) / millisecondsInSecond;
+  return outlierDurationS > Math.min(MAX_OUTLIER_DURATION_S, ageS / 2);
+}
+
 /** `sample` must satisfy `isValidSample`. `previous` is null for the first sample. */
 export function updateAttitude(previous: Attitude | null, sample: MotionSample): Attitude {
   if (!previous) {
@@ -133,7 +148,7 @@ export function updateAttitude(previous: Attitude | null, sample: MotionSample):
   }
   const elapsedS = (sample.timestampMs - previous.timestampMs) / millisecondsInSecond;
   const isContinuous = elapsedS >= 0 && elapsedS <= MAX_SAMPLE_GAP_S;
-  if (!isContinuous || previous.outlierDurationS > MAX_OUTLIER_DURATION_S) {
+  if (!isContinuous || hasDiverged(previous)) {
     return initializeAttitude(sample, previous.gyroscopeBias);
   }
   return sample.gyroscope

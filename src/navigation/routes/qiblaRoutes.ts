@@ -1,6 +1,6 @@
-// PLACEHOLDER
+import {QiblaScreen} from '../../screens/tools/qibla/QiblaScreen';
 import type {ScreenMap} from './screenMap';
 
-export type QiblaRoutes = Record<never, undefined>;
+export type QiblaRoutes = {Qibla: undefined};
 
-export const QIBLA_SCREENS: ScreenMap<QiblaRoutes> = {};
+export const QIBLA_SCREENS: ScreenMap<QiblaRoutes> = {Qibla: QiblaScreen};
