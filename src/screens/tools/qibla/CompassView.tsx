@@ -48,12 +48,14 @@ export function CompassView({target, distanceKm, shouldAnnounce}: CompassViewPro
           />
         </View>
       </View>
+      {/* A small screen shows only the first card without scrolling. */}
+      {status === 'interference' && <SignalCard status={status} />}
       <StatisticsCard
         bearingDeg={bearingDeg}
         headingDeg={status === 'starting' ? null : headingDeg}
         distanceKm={distanceKm}
       />
-      <SignalCard status={status} />
+      {status !== 'interference' && <SignalCard status={status} />}
     </>
   );
 }

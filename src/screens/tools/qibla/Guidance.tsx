@@ -45,7 +45,7 @@ export function Guidance({status, turnDeg}: GuidanceProps): ReactElement {
           <Icon name={`rotate-${getTurnDirection(turnDeg)}`} size={30} color="primary" />
         )}
       </View>
-      <Text color="textMuted" isCentered>
+      <Text color="textMuted" maxScale={1.5} isCentered>
         {t(`qibla.hint.${status}`)}
       </Text>
     </View>

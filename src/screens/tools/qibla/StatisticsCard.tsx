@@ -49,7 +49,7 @@ export function StatisticsCard({
 
 const useStyles = createThemedStyles(colors => ({
   columns: {flexDirection: 'row', paddingHorizontal: 0, paddingVertical: 14},
-  column: {flex: 1},
+  column: {flexGrow: 1, flexShrink: 1},
   divider: {borderStartWidth: 1, borderColor: colors.border},
   row: {
     flexDirection: 'row-reverse',
