@@ -1,1 +1,19 @@
-export const meccaLive = {} as const;
+export const meccaLive = {
+  title: 'مكة مباشر',
+  subtitle: 'من المسجد الحرام',
+  listen: 'استماع',
+  play: 'تشغيل',
+  stop: 'إيقاف',
+  states: {
+    idle: {badge: 'جاهز', title: 'صوت الحرم', message: 'تلاوات وصلوات، ليلًا ونهارًا.'},
+    buffering: {badge: 'جارٍ التحميل', title: 'جارٍ الاتصال…', message: 'قد يستغرق ذلك بضع ثوانٍ.'},
+    playing: {badge: 'مباشر', title: 'البث يعمل الآن', message: 'يستمر البث بعد قفل هاتفك.'},
+    error: {
+      badge: 'غير متصل',
+      title: 'البث غير متاح، حاول مرة أخرى',
+      message: 'ربما انقطع البث أو اتصالك بالإنترنت.',
+    },
+    offline: {badge: 'دون اتصال', title: 'لا اتصال بالإنترنت', message: 'يلزم الاتصال للاستماع.'},
+  },
+  dataNote: 'يستهلك البث المباشر بيانات كثيرة، لذا تُفضَّل شبكة واي فاي للاستماع الطويل.',
+} as const;

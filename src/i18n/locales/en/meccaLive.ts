@@ -1,1 +1,27 @@
-export const meccaLive = {} as const;
+export const meccaLive = {
+  title: 'Mecca Live',
+  subtitle: 'From Masjid al-Haram',
+  listen: 'Listen',
+  play: 'Play',
+  stop: 'Stop',
+  states: {
+    idle: {
+      badge: 'Ready',
+      title: 'The Sacred Mosque',
+      message: 'Quran and prayers, day and night.',
+    },
+    buffering: {badge: 'Buffering', title: 'Connecting…', message: 'This can take a few seconds.'},
+    playing: {
+      badge: 'Live',
+      title: 'Playing now',
+      message: 'It keeps playing when you lock your phone.',
+    },
+    error: {
+      badge: 'Not connected',
+      title: 'Stream unavailable, try again',
+      message: 'The broadcast or your connection may be down.',
+    },
+    offline: {badge: 'Offline', title: 'You’re offline', message: 'Reconnect to listen.'},
+  },
+  dataNote: 'A live stream uses a lot of data, so Wi-Fi is best for long listening.',
+} as const;

@@ -1,3 +1,5 @@
 export const tools = {
   subtitle: 'Close at hand',
+  deleteEntry: 'Delete {{entry}}',
+  deleted: 'Deleted',
 } as const;

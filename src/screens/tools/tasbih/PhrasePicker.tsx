@@ -1,0 +1,68 @@
+import {useState, type ReactElement} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {Chip, IconButton} from '../../../components/ui';
+import type {TasbihPhrase} from '../../../domain/tasbih/phrase';
+import {useAppContext} from '../../../hooks/useAppContext';
+import {useLocale} from '../../../hooks/useLocale';
+import {selectPhrase} from '../../../tasks/tools/tasbihPhrases';
+import {SPACING} from '../../../theme';
+import {PhraseSheet} from './PhraseSheet';
+
+const MAX_CHIP_LABEL_LENGTH = 32;
+
+function truncateLabel(label: string): string {
+  const characters = [...label];
+  return characters.length > MAX_CHIP_LABEL_LENGTH
+    ? `${characters.slice(0, MAX_CHIP_LABEL_LENGTH).join('')}…`
+    : label;
+}
+
+interface PhrasePickerProps {
+  phrases: TasbihPhrase[];
+  activePhraseId: string;
+}
+
+export function PhrasePicker({phrases, activePhraseId}: PhrasePickerProps): ReactElement {
+  const context = useAppContext();
+  const {t, language} = useLocale();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [draft, setDraft] = useState('');
+  return (
+    <View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.content}>
+        <IconButton
+          icon="plus"
+          variant="tonal"
+          label={t('tasbih.phrases.title')}
+          onPress={() => setIsSheetOpen(true)}
+        />
+        <View role="radiogroup" aria-label={t('tasbih.phrases.label')} style={styles.chips}>
+          {phrases.map(({id, name}) => (
+            <Chip
+              key={id}
+              label={truncateLabel(name[language])}
+              isSelected={id === activePhraseId}
+              onPress={() => selectPhrase(context, id)}
+            />
+          ))}
+        </View>
+      </ScrollView>
+      {isSheetOpen && (
+        <PhraseSheet draft={draft} onChangeDraft={setDraft} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+  },
+  chips: {flexDirection: 'row', gap: SPACING.sm},
+});

@@ -1,0 +1,41 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Text} from '../../../components/ui';
+import {SPACING} from '../../../theme';
+import {useNumberFormat} from '../useNumberFormat';
+
+/** Keeps a minus sign on the left of its digits in a right-to-left paragraph. */
+const LEFT_TO_RIGHT_MINUS = '\u200E−';
+
+interface AmountRowProps {
+  label: string;
+  amount: string;
+  isTotal?: boolean;
+}
+
+export function AmountRow({label, amount, isTotal = false}: AmountRowProps): ReactElement {
+  const {formatNumber} = useNumberFormat();
+  return (
+    <View accessible style={styles.row}>
+      <Text
+        font={isTotal ? 'bold' : 'regular'}
+        color={isTotal ? 'text' : 'textMuted'}
+        style={styles.text}>
+        {label}
+      </Text>
+      <Text font={isTotal ? 'bold' : 'medium'} style={styles.text}>
+        {formatNumber(amount).replace('-', LEFT_TO_RIGHT_MINUS)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+  text: {flexShrink: 1},
+});

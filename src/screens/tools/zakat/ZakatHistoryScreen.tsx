@@ -1,0 +1,61 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {StorageGate} from '../../../components/StorageGate';
+import {Screen, ScreenHeader} from '../../../components/ui';
+import {convertToHijriDate} from '../../../domain/hijri';
+import type {ZakatCalculation} from '../../../domain/zakat/figures';
+import {useAppContext} from '../../../hooks/useAppContext';
+import {useLocale} from '../../../hooks/useLocale';
+import {usePrayerCalendar} from '../../../hooks/useSettings';
+import {deleteCalculation} from '../../../tasks/tools/zakatHistory';
+import {HistoryList} from '../HistoryList';
+import {HistoryRow} from '../HistoryRow';
+import {useNumberFormat} from '../useNumberFormat';
+import {IntroCard} from './IntroCard';
+import {useCalculations} from './useCalculations';
+import {ZakatEmblem} from './ZakatEmblem';
+
+export function ZakatHistoryScreen(): ReactElement {
+  const {t} = useLocale();
+  const {stores} = useAppContext();
+  const calculations = useCalculations();
+  return (
+    <Screen isScrollable={false} header={<ScreenHeader title={t('zakat.history.title')} />}>
+      <StorageGate requiredStores={[stores.zakatHistory]}>
+        <HistoryList
+          tool="zakat"
+          entries={calculations}
+          renderEntry={calculation => <CalculationRow calculation={calculation} />}
+          summary={
+            <IntroCard
+              title={t('zakat.history.introTitle')}
+              message={t('zakat.history.introMessage')}
+            />
+          }
+          emptyIllustration={<ZakatEmblem size={132} />}
+        />
+      </StorageGate>
+    </Screen>
+  );
+}
+
+function CalculationRow({calculation}: {calculation: ZakatCalculation}): ReactElement {
+  const context = useAppContext();
+  const navigation = useNavigation();
+  const {formatDate, formatHijriDate} = useLocale();
+  const {formatNumber} = useNumberFormat();
+  const calendar = usePrayerCalendar();
+  const {amounts, nisabBasis, due, createdAt} = calculation;
+  const date = calendar.getDate(new Date(createdAt));
+  return (
+    <HistoryRow
+      title={formatDate(date, 'dayMonthYear')}
+      subtitle={formatHijriDate(convertToHijriDate(date, calendar.hijriOffset))}
+      value={formatNumber(due)}
+      onPress={() =>
+        navigation.navigate('ZakatResult', {figures: {amounts, nisabBasis}, createdAt})
+      }
+      onDelete={() => deleteCalculation(context, calculation)}
+    />
+  );
+}
