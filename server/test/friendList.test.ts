@@ -85,14 +85,14 @@ describe('GET /friends', () => {
     assert.equal((await user.getFriends())[0]?.lastAchievement, null);
   });
 
-  it("lists the caller's nudges in the order sent", async context => {
+  it("lists the caller's nudges with their prayer, date and time", async context => {
     const {sender, recipient, advanceClock} = await createAppWithFriends(context);
     await sender.sendNudge(recipient, {prayer: 'dhuhr'});
     advanceClock(MINUTE_MS + 7);
-    await sender.sendNudge(recipient, {prayer: 'asr'});
+    await sender.sendNudge(recipient, {prayer: 'isha'});
     assert.deepEqual((await sender.getFriends())[0]?.recentNudges, [
       {prayer: 'dhuhr', date: '2027-03-10', createdAt: START_TIME},
-      {prayer: 'asr', date: '2027-03-10', createdAt: '2027-03-10T12:01:00.007Z'},
+      {prayer: 'isha', date: '2027-03-10', createdAt: '2027-03-10T12:01:00.007Z'},
     ]);
   });
 

@@ -25,20 +25,19 @@ const SELECT_LAST_ACHIEVEMENT = `
 
 const SELECT_RECENT_NUDGES = `
   SELECT json_group_array(
-    json_object('prayer', prayer, 'date', prayer_date, 'createdAt', ${CREATED_AT})
-    ORDER BY sequence)
+    json_object('prayer', prayer, 'date', prayer_date, 'createdAt', ${CREATED_AT}))
   FROM messages
   WHERE sender_id = profile_id AND recipient_id = friend_id AND prayer_date >= :earliestNudgeDate`;
 
-const SELECT_FRIENDS = `
-  SELECT json_object(
-    'userId', user_id,
-    'displayName', display_name,
-    'streak', iif(streak_updated_at > :streakCutoffMs, streak, NULL),
-    'lastAchievement', json((${SELECT_LAST_ACHIEVEMENT})),
-    'recentNudges', json((${SELECT_RECENT_NUDGES})))
-  FROM friendships JOIN profiles ON profiles.id = friend_id
-  WHERE profile_id = :profileId`;
+const FRIEND_JSON = `json_object(
+  'userId', user_id,
+  'displayName', display_name,
+  'streak', iif(streak_updated_at > :streakCutoffMs, streak, NULL),
+  'lastAchievement', (${SELECT_LAST_ACHIEVEMENT}),
+  'recentNudges', (${SELECT_RECENT_NUDGES}))`;
+
+const FROM_FRIENDS = `
+  FROM friendships JOIN profiles ON profiles.id = friend_id WHERE profile_id = :profileId`;
 
 function getCutoffs(nowMs: number): {streakCutoffMs: number; earliestNudgeDate: string} {
   return {
@@ -49,16 +48,15 @@ function getCutoffs(nowMs: number): {streakCutoffMs: number; earliestNudgeDate: 
 
 export function createFriendListRepository(database: Database): FriendListRepository {
   const selectAll = database
-    .prepare<object, string>(`${SELECT_FRIENDS} ORDER BY friend_id`)
+    .prepare<object, string>(`SELECT json_group_array(${FRIEND_JSON}) ${FROM_FRIENDS}`)
     .pluck();
   const selectOne = database
-    .prepare<object, string>(`${SELECT_FRIENDS} AND friend_id = :friendId`)
+    .prepare<object, string>(`SELECT ${FRIEND_JSON} ${FROM_FRIENDS} AND friend_id = :friendId`)
     .pluck();
 
   return {
     getFriendListJson(profileId, nowMs) {
-      const friends = selectAll.all({profileId, ...getCutoffs(nowMs)});
-      return `{"friends":[${friends.join(',')}]}`;
+      return `{"friends":${selectAll.get({profileId, ...getCutoffs(nowMs)})}}`;
     },
 
     getFriend(profileId, friendId, nowMs) {

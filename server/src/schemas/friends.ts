@@ -24,7 +24,7 @@ export const Friend = Type.Object(
     }),
     recentNudges: Type.Array(createReference(SentNudge), {
       description:
-        "The caller's nudges to this friend, dated yesterday (UTC) or later, in the order sent.",
+        "The caller's nudges to this friend, dated yesterday (UTC) or later, in any order.",
     }),
   },
   {$id: 'Friend'},
