@@ -27,10 +27,10 @@ const LESSON_COUNT = 30;
 /** The lesson ids in path order, known without evaluating the lessons' file. */
 export const LESSON_IDS = Array.from({length: LESSON_COUNT}, (_, index) => FIRST_LESSON_ID + index);
 
-/** Evaluates only the file whose id range contains `contentId`. */
+/** Evaluates only the file whose id range contains `contentId`. Ids in a file are consecutive. */
 export function findContent(contentId: number): ContentEntry | undefined {
   const loadEntries = LOADER_BY_ID_RANGE[Math.floor(contentId / ID_RANGE_SIZE)];
-  return loadEntries?.().find(entry => entry.id === contentId);
+  return loadEntries?.()[(contentId % ID_RANGE_SIZE) - 1];
 }
 
 export function listAdhkar(setName: AdhkarSetName): Dua[] {

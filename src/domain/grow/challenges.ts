@@ -9,7 +9,7 @@ import {getCyclicEntry, selectDailyEntry} from './dailyContent';
 export const challengeCompletionSchema = z.object({
   /** The tracking date, which has at most one completion. */
   id: z.iso.date(),
-  contentId: z.int(),
+  contentId: z.number(),
 });
 export type ChallengeCompletion = z.infer<typeof challengeCompletionSchema>;
 

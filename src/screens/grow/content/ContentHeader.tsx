@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginTop: -SPACING.md,
     marginBottom: -SPACING.xs,
+    marginEnd: -SPACING.md,
   },
-  actions: {flexDirection: 'row', marginEnd: -SPACING.md},
+  actions: {flexDirection: 'row'},
 });
