@@ -3,7 +3,7 @@ import type {Language} from '../domain/language';
 export const CONTENT_KINDS = ['verse', 'hadith', 'dua', 'reminder', 'challenge', 'lesson'] as const;
 export type ContentKind = (typeof CONTENT_KINDS)[number];
 
-export interface DailyContent {
+interface DailyContent {
   /** Unique across all kinds. Saved items and progress store it, so it never changes. */
   id: number;
   kind: ContentKind;

@@ -46,7 +46,7 @@ function ChallengeRow(): ReactElement {
 
 const styles = StyleSheet.create({
   card: {paddingVertical: 0},
-  challenge: {columnGap: SPACING.sm, paddingVertical: SPACING.md},
+  challenge: {gap: SPACING.sm, paddingVertical: SPACING.md},
   row: {flexDirection: 'row', alignItems: 'center'},
   copy: {flex: 1},
 });

@@ -6,6 +6,7 @@ import {RADIUS, SPACING, type GradientName} from '../../../theme';
 import {ProgressRing} from '../ProgressRing';
 
 const RING_TO_WINDOW_HEIGHT_RATIO = 0.11;
+const MAX_RING_SIZE = 100;
 
 interface AdhkarCounterProps {
   count: number;
@@ -22,7 +23,8 @@ export function AdhkarCounter({
   onPress,
 }: AdhkarCounterProps): ReactElement {
   const {t} = useLocale();
-  const ringSize = Math.round(useWindowDimensions().height * RING_TO_WINDOW_HEIGHT_RATIO);
+  const windowHeight = useWindowDimensions().height;
+  const ringSize = Math.min(MAX_RING_SIZE, Math.round(windowHeight * RING_TO_WINDOW_HEIGHT_RATIO));
   return (
     <Touchable
       aria-label={`${t('grow.adhkar.tapToCount')}, ${t('grow.fraction', {value: count, total: target})}`}

@@ -31,7 +31,7 @@ export function NextLessonRow({step, label}: NextLessonRowProps): ReactElement {
     );
   }
   return (
-    <View style={!isLargeText && styles.row}>
+    <View style={[styles.container, !isLargeText && styles.row]}>
       <View style={!isLargeText && styles.copy}>
         <CardLabel label={label} />
         <Text variant="heading">{getAuthoredText(step.lesson, language)}</Text>
@@ -43,6 +43,7 @@ export function NextLessonRow({step, label}: NextLessonRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  container: {gap: SPACING.sm},
+  row: {flexDirection: 'row', alignItems: 'center'},
   copy: {flex: 1},
 });
