@@ -1,6 +1,13 @@
-// PLACEHOLDER
+import {AdhanSoundScreen} from '../../screens/alerts/AdhanSoundScreen';
+import {AlertCheckScreen} from '../../screens/alerts/AlertCheckScreen';
 import type {ScreenMap} from './screenMap';
 
-export type AlertRoutes = Record<never, undefined>;
+export type AlertRoutes = {
+  AdhanSound: undefined;
+  AlertCheck: undefined;
+};
 
-export const ALERT_SCREENS: ScreenMap<AlertRoutes> = {};
+export const ALERT_SCREENS: ScreenMap<AlertRoutes> = {
+  AdhanSound: AdhanSoundScreen,
+  AlertCheck: AlertCheckScreen,
+};

@@ -1,4 +1,35 @@
-// PLACEHOLDER
-import type {FC} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {ListRow, ListSection} from '../../components/ui';
+import {resolveAdhanSound} from '../../domain/alerts/sounds';
+import {useLocale} from '../../hooks/useLocale';
+import {SuhoorReminderRow} from './SuhoorReminderRow';
+import {useAlertSettings} from './useAlertSettings';
+import {useAlertVerdict} from './useAlertVerdict';
+import {useAvailableSounds} from './useAvailableSounds';
 
-export const AlertsSettingsSection: FC = () => null;
+export function AlertsSettingsSection(): ReactElement {
+  const {t} = useLocale();
+  const navigation = useNavigation();
+  const [{adhanSound}] = useAlertSettings();
+  const availableSounds = useAvailableSounds();
+  const verdict = useAlertVerdict();
+  const sound = availableSounds && resolveAdhanSound(adhanSound, availableSounds);
+  return (
+    <ListSection title={t('alerts.title')}>
+      <ListRow
+        icon="volume-high"
+        title={t('alerts.sound.title')}
+        subtitle={sound ? t(`alerts.sounds.${sound}.name`) : undefined}
+        onPress={() => navigation.navigate('AdhanSound')}
+      />
+      <SuhoorReminderRow />
+      <ListRow
+        icon={verdict === 'ready' ? 'bell-check-outline' : 'bell-alert-outline'}
+        title={t('alerts.check.title')}
+        subtitle={verdict ? t(`alerts.check.verdicts.${verdict}`) : undefined}
+        onPress={() => navigation.navigate('AlertCheck')}
+      />
+    </ListSection>
+  );
+}

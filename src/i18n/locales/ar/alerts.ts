@@ -41,6 +41,8 @@ export const alerts = {
   },
   sound: {
     title: 'صوت الأذان',
+    headline: 'نداؤك إلى الصلاة',
+    explanation: 'يُسمع عند كل صلاة ضُبط تنبيهها على الأذان.',
     play: 'تشغيل {{sound}}',
     stop: 'إيقاف {{sound}}',
     playFailure: 'تعذّر تشغيل هذا الصوت.',

@@ -37,6 +37,8 @@ export const alerts = {
   },
   sound: {
     title: 'Adhan sound',
+    headline: 'Your call to prayer',
+    explanation: 'It plays for every prayer whose alert is set to Adhan.',
     play: 'Play {{sound}}',
     stop: 'Stop {{sound}}',
     playFailure: 'That sound couldn’t be played.',
