@@ -47,6 +47,12 @@ describe('daily content', () => {
     ).toEqual([dua.arabic]);
   });
 
+  test('opens a repeated dua in Tasbih with its count', async () => {
+    await renderGrow();
+    await pressControl('button', 'Count in Tasbih');
+    expect(screen.getByLabelText('Count, 0 of 3')).toBeOnTheScreen();
+  });
+
   test('shares a verse with its citation', async () => {
     const {services} = await renderGrow();
     await pressControl('button', 'Share: Verse of the day');
