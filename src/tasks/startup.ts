@@ -4,6 +4,7 @@ import {startNotificationSync} from './alerts/startNotificationSync';
 import type {AppContext} from './appContext';
 import {registerInboxFetch} from './community/registerInboxFetch';
 import {startCommunitySync} from './community/startCommunitySync';
+import {startLessonSync} from './grow/startLessonSync';
 import {startLocationSync} from './location/startLocationSync';
 import {startWidgetSync} from './widgets/startWidgetSync';
 
@@ -20,6 +21,7 @@ export function startSyncTasks(context: AppContext): Unsubscribe {
     startNotificationSync(context),
     startWidgetSync(context),
     startCommunitySync(context),
+    startLessonSync(context),
   ];
   return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }

@@ -78,7 +78,9 @@ export function Sheet({title, subtitle, footer, onClose, children}: SheetProps):
             </View>
           </View>
         </GestureDetector>
+        {/* A new title means new content, which starts at the top. */}
         <ScrollView
+          key={title}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}>

@@ -1,11 +1,9 @@
-import {useEffect, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Card, Divider, Text} from '../../components/ui';
 import {getAuthoredText} from '../../content/authoredText';
-import {useAppContext} from '../../hooks/useAppContext';
 import {useIsLargeText} from '../../hooks/useFontScale';
 import {useLocale} from '../../hooks/useLocale';
-import {startLessonSync} from '../../tasks/grow/startLessonSync';
 import {SPACING} from '../../theme';
 import {ChallengeButton} from '../grow/challenge/ChallengeButton';
 import {useDailyChallenge} from '../grow/challenge/useDailyChallenge';
@@ -14,11 +12,7 @@ import {CheckInSheet} from './CheckInSheet';
 import {GreetingButton} from './GreetingButton';
 
 export function CompanionCard(): ReactElement {
-  const context = useAppContext();
   const [isCheckInOpen, setIsCheckInOpen] = useState(false);
-  // Today stays mounted behind every other screen, so this covers logs made anywhere.
-  useEffect(() => startLessonSync(context), [context]);
-
   return (
     <Card style={styles.card}>
       <GreetingButton onPress={() => setIsCheckInOpen(true)} />
