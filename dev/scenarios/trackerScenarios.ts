@@ -34,10 +34,10 @@ function buildShareScenario(seed: Scenario['seed'], ...keys: ParseKeys[]): Scena
   return buildTrackerScenario(seed, pressLabel('common.share'), ...keys.map(pressLabel));
 }
 
-/** Nine complete days, then a pause that has been open since Asr on 6 January. */
+/** Twelve complete days, then a pause that has been open since Asr on 6 January. */
 function seedPausedUser(context: ScenarioContext): void {
   const {updateDay} = context.stores.prayerLogs;
-  seedEstablishedUser(context);
+  seedEstablishedUser(context, {streakLength: 15});
   updateDay('2027-01-06', ({fajr, dhuhr}) => ({fajr, dhuhr}));
   ['2027-01-07', '2027-01-08', '2027-01-09'].forEach(date => updateDay(date, () => ({})));
   startPause(context, {date: '2027-01-06', prayer: 'asr'}, true);

@@ -2,12 +2,13 @@ import {listMonthDates, type IsoDate, type IsoMonth} from '../calendarDate';
 import {PRAYERS} from '../prayer';
 import {getDayLogs, type DayLogs} from './prayerLog';
 import {isPrayed, listDayStatuses, type TrackerHistory} from './prayerStatus';
-import {listPausesBetween} from './trackingPause';
+import {listPausesBetween, type TrackingPause} from './trackingPause';
 
 /** Complete dates, in order, with no streak-breaking day between them. */
-export type Run = IsoDate[];
+type Run = IsoDate[];
 
 const cacheByMonth = new Map<IsoMonth, {inputs: unknown[]; runs: Run[]}>();
+const pauseIndexes = new WeakMap<TrackingPause[], Record<IsoMonth, TrackingPause[]>>();
 
 export function isDayComplete(logs: DayLogs): boolean {
   return PRAYERS.every(prayer => logs[prayer] && isPrayed(logs[prayer].status));
@@ -16,6 +17,13 @@ export function isDayComplete(logs: DayLogs): boolean {
 function isDayExcused(history: TrackerHistory, date: IsoDate): boolean {
   const statuses = listDayStatuses(history, date);
   return statuses.includes('excused') && !statuses.includes('missed');
+}
+
+function listMonthPauses(pauses: TrackingPause[], month: IsoMonth): TrackingPause[] {
+  const pausesByMonth = pauseIndexes.get(pauses) ?? {};
+  pauseIndexes.set(pauses, pausesByMonth);
+  pausesByMonth[month] ??= listPausesBetween(pauses, `${month}-01`, `${month}-31`);
+  return pausesByMonth[month];
 }
 
 function splitIntoRuns(history: TrackerHistory, month: IsoMonth): Run[] {
@@ -39,7 +47,7 @@ function splitIntoRuns(history: TrackerHistory, month: IsoMonth): Run[] {
  */
 export function listMonthRuns(history: TrackerHistory, month: IsoMonth): Run[] {
   const {logsByMonth, trackingStart, currentSlot} = history;
-  const pauses = listPausesBetween(history.pauses, `${month}-01`, `${month}-31`);
+  const pauses = listMonthPauses(history.pauses, month);
   const today = currentSlot.date.startsWith(month) ? currentSlot.date : null;
   const inputs = [logsByMonth[month], trackingStart, today, pauses.length, ...pauses];
   const cached = cacheByMonth.get(month);

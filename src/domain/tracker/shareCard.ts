@@ -1,7 +1,7 @@
 import type {Achievement} from '../achievement';
 import {shiftDate, type IsoDate} from '../calendarDate';
 import type {TrackerHistory} from './prayerStatus';
-import {calculateOnTimePercent, countStatuses} from './rates';
+import {calculateOnTimePercent, countStatuses, type StatusCounts} from './rates';
 import {calculateStreaks} from './streaks';
 import {listTrackedDays, MONTH_DAY_COUNT, WEEK_DAY_COUNT, type TrackedDay} from './trackedDays';
 import {listPausesBetween} from './trackingPause';
@@ -39,10 +39,25 @@ function buildStreakCard(history: TrackerHistory): ShareCard | null {
   return {type: 'streak', achievement: {type: 'streak', value: current}, details};
 }
 
+/**
+ * Grades the excused prayers in the proportion of the others. No full week can give a rate such as
+ * 95% (19 of 20), so the exact figure would reveal a pause. Thirty days can give every percentage.
+ */
+function scaleToFullWeek(counts: StatusCounts): StatusCounts {
+  const gradedCount = counts.onTime + counts.late + counts.missed;
+  const extraOnTimeCount = Math.round((counts.excused * counts.onTime) / gradedCount);
+  return {
+    ...counts,
+    onTime: counts.onTime + extraOnTimeCount,
+    late: counts.late + counts.excused - extraOnTimeCount,
+  };
+}
+
 function buildRateCard(history: TrackerHistory, type: 'week' | 'month'): ShareCard | null {
   const days = listTrackedDays(history, type === 'week' ? WEEK_DAY_COUNT : MONTH_DAY_COUNT);
-  const value = calculateOnTimePercent(countStatuses(days));
-  if (value === null || value === 0) {
+  const counts = countStatuses(days);
+  const value = calculateOnTimePercent(type === 'week' ? scaleToFullWeek(counts) : counts);
+  if (counts.onTime === 0 || value === null) {
     return null;
   }
   const lastDate = history.currentSlot.date;

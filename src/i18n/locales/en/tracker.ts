@@ -99,7 +99,7 @@ export const tracker = {
     rateCaption: 'of prayers on time',
     footnotes: {streak: 'Alhamdulillah', week: 'This week', month: 'The last 30 days'},
     showDetails: 'Show dates',
-    detailsHidden: 'This period includes a pause, so dates stay off the card.',
+    detailsHidden: 'Dates stay off this card to keep your pause private.',
     shareImage: 'Share image',
     failure: 'The card couldn’t be shared. Please try again.',
     emptyTitle: 'Nothing to share yet',
