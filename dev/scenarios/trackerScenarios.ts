@@ -10,9 +10,16 @@ function pressLabel(key: ParseKeys): Step {
   return ({t, pressControl}) => pressControl(t(key));
 }
 
-function pressDay(date: IsoDate, labelSuffix = ''): Step {
+function pressDay(date: IsoDate): Step {
+  return ({t, stores, pressControl}) => {
+    const dateText = stores.locale.getState().formatDate(date, 'weekdayDayMonth');
+    return pressControl(dateText + t('tracker.listSeparator') + t('common.times.fajr'));
+  };
+}
+
+function pressBar(date: IsoDate): Step {
   return ({stores, pressControl}) =>
-    pressControl(stores.locale.getState().formatDate(date, 'weekdayDayMonth') + labelSuffix);
+    pressControl(`${stores.locale.getState().formatDate(date, 'weekdayDayMonth')}:`);
 }
 
 function pressToggle(prayerKey: ParseKeys): Step {
@@ -64,7 +71,7 @@ export const TRACKER_SCENARIOS: Scenarios = {
     ...buildTrackerScenario(seedEstablishedUser),
     configure: fakes => fakes.keyValueStorage.failReads(key => key.endsWith('2026-09')),
   },
-  'tracker-chart-day': buildTrackerScenario(seedEstablishedUser, pressDay('2026-12-27', ':')),
+  'tracker-chart-day': buildTrackerScenario(seedEstablishedUser, pressBar('2026-12-27')),
   'tracker-day': buildTrackerScenario(seedBrokenStreak, pressDay('2027-01-08')),
   'tracker-day-today': buildTrackerScenario(seedEstablishedUser, pressDay('2027-01-09')),
   'tracker-day-paused': buildTrackerScenario(seedPausedUser, pressDay('2027-01-06')),

@@ -5,7 +5,7 @@ const PAINT_BY_STATUS: Record<PrayerStatus, [ColorName, opacity: number]> = {
   onTime: ['primary', 1],
   late: ['accent', 1],
   missed: ['outline', 0.55],
-  excused: ['primary', 0.22],
+  excused: ['primary', 0.3],
   due: ['border', 1],
   upcoming: ['border', 1],
   untracked: ['border', 0.6],

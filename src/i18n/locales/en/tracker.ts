@@ -43,7 +43,7 @@ export const tracker = {
     figure: '{{status}} {{value}}',
   },
   insights: {
-    improvement: '{{prayer}} was on time {{value}} more days than in the 30 before.',
+    improvement: '{{prayer}} was on time on {{value}} more days than in the 30 days before.',
     allOnTime: 'All {{value}} of these prayers were on time.',
     strength: '{{prayer}} is a strength of yours: {{value}}% on time.',
     prayedCount: 'Prayers logged in these 30 days: {{value}}. Each one counts.',
