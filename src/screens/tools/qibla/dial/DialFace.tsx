@@ -1,9 +1,10 @@
-import {useId, type ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
-import {Circle, Defs, G, LinearGradient, Path, Stop} from 'react-native-svg';
-import {DURATION_MS, GRADIENTS, useColors} from '../../../../theme';
-import {DIAL_RADII} from './dialGeometry';
+import {Circle, G, Path} from 'react-native-svg';
+import {GradientFill} from '../../../../components/ui';
+import {DURATION_MS, RADIUS, useColors} from '../../../../theme';
+import {DIAL_RADII, DIAL_UNITS} from './dialGeometry';
 import {DialLayer} from './DialLayer';
 
 const POINTER_PATH = 'M-9,-181H9L0,-165Z';
@@ -11,24 +12,19 @@ const POINTER_PATH = 'M-9,-181H9L0,-165Z';
 /** The parts that do not rotate: the face, the disc, the pointer and the gold ring. */
 export function DialFace({size, isAligned}: {size: number; isAligned: boolean}): ReactElement {
   const colors = useColors();
-  const gradientId = useId();
-  const [startColor, endColor] = GRADIENTS.day;
+  const discMargin = size / 2 - (size * DIAL_RADII.disc) / DIAL_UNITS;
   const ringStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isAligned ? 1 : 0, {duration: DURATION_MS.short}),
   }));
   return (
     <>
       <DialLayer size={size}>
-        <Defs>
-          <LinearGradient id={gradientId} x1="0.15" y1="0" x2="0.85" y2="1">
-            <Stop offset="0" stopColor={startColor} />
-            <Stop offset="1" stopColor={endColor} />
-          </LinearGradient>
-        </Defs>
         <Circle r={DIAL_RADII.rim} fill={colors.surface} stroke={colors.border} strokeWidth={1.5} />
-        <Circle r={DIAL_RADII.disc} fill={`url(#${gradientId})`} />
         <Path d={POINTER_PATH} fill={isAligned ? colors.accent : colors.primary} />
       </DialLayer>
+      <View style={[styles.disc, {margin: discMargin}]}>
+        <GradientFill />
+      </View>
       <Animated.View style={[StyleSheet.absoluteFill, ringStyle]}>
         <DialLayer size={size}>
           <G fill="none" stroke={colors.accent}>
@@ -41,3 +37,7 @@ export function DialFace({size, isAligned}: {size: number; isAligned: boolean}):
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  disc: {flex: 1, borderRadius: RADIUS.pill, overflow: 'hidden'},
+});
