@@ -12,7 +12,8 @@ import {
 const INTENSITY_TOLERANCE_RATIO = 0.2;
 const INCLINATION_TOLERANCE_DEG = 10;
 export const INTERFERENCE_RAISE_DELAY_MS = 300;
-const INTERFERENCE_CLEAR_DELAY_MS = 1000;
+/** A disturbed field passes through normal values as the user moves, with the heading still wrong. */
+const INTERFERENCE_CLEAR_DELAY_MS = 2500;
 
 interface InterferenceDetector {
   /** Returns true while there is interference. `up` is the upward unit vector in the phone's axes. */

@@ -96,8 +96,8 @@ describe('interference', () => {
   });
 
   test.each([
-    [980, 'interference'],
-    [1040, 'aligned'],
+    [2480, 'interference'],
+    [2540, 'aligned'],
   ])('%d ms after the disturbance ends the status is %s', (durationMs, expected) => {
     expect(getFinalStatus(STRONG_FIELD, {durationMs})).toBe(expected);
   });
@@ -105,7 +105,7 @@ describe('interference', () => {
   test('the first heading after it clears is undisturbed', () => {
     const readings = listReadings([
       {disturbanceMicrotesla: 60, hasGyroscope: true},
-      {hasGyroscope: true},
+      {durationMs: 3000, hasGyroscope: true},
     ]);
     const clearedIndex = readings.findLastIndex(reading => reading.status === 'interference') + 1;
     expect(readings[clearedIndex].headingDeg).toBeCloseTo(1);
