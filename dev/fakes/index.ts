@@ -8,6 +8,7 @@ import {createFakeCommunityApi, type FakeCommunityApi} from './communityApi';
 import {createFakeDeepLinks, type FakeDeepLinks} from './deepLinks';
 import {createFakeDocumentStore, type FakeDocumentStore} from './documentStore';
 import {createFakeErrorLog, type FakeErrorLog} from './errorLog';
+import {followSavedLocation} from './followSavedLocation';
 import {createFakeHaptics, type FakeHaptics} from './haptics';
 import {createFakeKeyValueStorage, type FakeKeyValueStorage} from './keyValueStorage';
 import {createFakeLocationProvider, type FakeLocationProvider} from './locationProvider';
@@ -55,7 +56,7 @@ export function createFakeServices(
   openTextStore: OpenTextStore = openMemoryTextStore,
 ): FakeServices {
   const clock = createFakeClock();
-  return {
+  const fakes = {
     appLifecycle: createFakeAppLifecycle(),
     audioStream: createFakeAudioStream(),
     backgroundFetch: createFakeBackgroundFetch(),
@@ -82,4 +83,6 @@ export function createFakeServices(
     viewCapture: createFakeViewCapture(),
     widgetPublisher: createFakeWidgetPublisher(),
   };
+  followSavedLocation(fakes);
+  return fakes;
 }

@@ -1,5 +1,4 @@
 import type {SavedLocation} from '../../src/domain/savedLocation';
-import {followSavedLocation} from '../fakes/followSavedLocation';
 import type {SensorConditions} from '../fakes/motionSensors';
 import {LONDON} from './locations';
 import type {Scenario, Scenarios, ScreenDriver} from './scenario';
@@ -59,10 +58,7 @@ async function openHelp(driver: ScreenDriver): Promise<void> {
 function createScenario(conditions: Partial<SensorConditions> = {}, location = LONDON): Scenario {
   return {
     timeZone: location.timeZone,
-    configure: fakes => {
-      followSavedLocation(fakes);
-      fakes.motionSensors.setConditions(conditions);
-    },
+    configure: fakes => fakes.motionSensors.setConditions(conditions),
     seed: context => seedNewUser(context, location),
     steps: openCompass,
   };
