@@ -81,11 +81,11 @@ export const ALERT_SCENARIOS: Scenarios = {
   'alerts-banner-inexact': createPermissionScenario({exactAlarms: 'denied'}),
   'alerts-banner-failure': SYNC_FAILURE,
   'alerts-suhoor': {
-    seed: seedNewUser,
-    steps: async ({t, pressControl}) => {
-      await pressControl(t('today.openSettings'));
-      await pressControl(t('alerts.suhoor.title'));
+    seed: context => {
+      seedNewUser(context);
+      context.stores.alertSettings.updateData(settings => ({...settings, hasSuhoorReminder: true}));
     },
+    steps: ({t, pressControl}) => pressControl(t('today.openSettings')),
   },
   'alerts-sounds': {seed: seedNewUser, steps: openSounds},
   'alerts-sounds-bundled-only': {

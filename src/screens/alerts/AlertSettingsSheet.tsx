@@ -69,15 +69,11 @@ export function AlertSettingsSheet({slot, onClose}: AlertSettingsSheetProps): Re
           onChange={mode => setEdits({...edits, mode})}
         />
         <ModeNote prayer={prayer} mode={setting.mode} />
-        {setting.mode !== 'off' && (
-          <>
-            <Divider />
-            <AlertOffsetPicker
-              offsetMin={setting.offsetMin}
-              onChange={offsetMin => setEdits({...edits, offsetMin})}
-            />
-          </>
-        )}
+        <Divider />
+        <AlertOffsetPicker
+          offsetMin={setting.offsetMin}
+          onChange={offsetMin => setEdits({...edits, offsetMin})}
+        />
       </StorageGate>
     </Sheet>
   );
