@@ -82,6 +82,11 @@ export const FRIEND_SCENARIOS: Scenarios = {
   ]),
   'friends-details': openFriends(MEMBER_SCENARIO, () => ['Maryam,']),
   'friends-remove': openFriends(MEMBER_SCENARIO, t => ['Idris,', t('friends.remove.action')]),
+  'friends-achievement-sent': openFriends(MEMBER_SCENARIO, t => [
+    t('common.tabs.Tracker'),
+    t('common.share'),
+    t('friends.send.action'),
+  ]),
   'friends-profile': openFriends(MEMBER_SCENARIO, t => [t('friends.profile.title')]),
   'friends-rename': openFriends(MEMBER_SCENARIO, t => [
     t('friends.profile.title'),

@@ -1,16 +1,28 @@
+import {addMinutes} from 'date-fns/addMinutes';
 import {millisecondsInHour, millisecondsInMinute} from 'date-fns/constants';
+import type {AlertSettings} from '../alerts/alertSettings';
 import {listDates, shiftDate} from '../calendarDate';
-import {PRAYERS, type Prayer} from '../prayer';
+import {PRAYERS} from '../prayer';
 import type {PrayerCalendar} from '../prayerCalendar';
+import type {PrayerTimes} from '../prayerTimes';
 
-const EXCLUSION_DURATION_MIN = 10;
+const MIN_EXCLUSION_DURATION_MIN = 10;
 const MAX_JITTER_MIN = 10;
 const STREAK_PUBLISH_INTERVAL_MS = 6 * millisecondsInHour;
 
 interface ExclusionOptions {
-  alertOffsetsMin: Record<Prayer, number>;
+  alertSettings: AlertSettings;
   /** In [0, 1). It moves the window's edges, which would otherwise reveal the times exactly. */
   jitter: number;
+}
+
+/** Ignores pauses, even those that mute alerts, so a pause never changes when requests are sent. */
+function listPrayerAndAlertTimes(times: PrayerTimes, settings: AlertSettings): Date[] {
+  return [
+    ...PRAYERS.map(prayer => times[prayer]),
+    ...PRAYERS.map(prayer => addMinutes(times[prayer], settings.prayers[prayer].offsetMin)),
+    ...(settings.hasSuhoorReminder ? [addMinutes(times.suhoorEnd, -settings.suhoorLeadMin)] : []),
+  ];
 }
 
 /**
@@ -20,19 +32,15 @@ interface ExclusionOptions {
 export function isNearPrayerTime(
   calendar: PrayerCalendar,
   now: Date,
-  {alertOffsetsMin, jitter}: ExclusionOptions,
+  {alertSettings, jitter}: ExclusionOptions,
 ): boolean {
   const startMin = (jitter - 1) * MAX_JITTER_MIN;
-  const endMin = EXCLUSION_DURATION_MIN + jitter * MAX_JITTER_MIN;
-  const isInWindow = (elapsedMin: number): boolean => elapsedMin >= startMin && elapsedMin < endMin;
-
-  return listDates(shiftDate(calendar.getDate(now), -1), 3).some(date =>
-    PRAYERS.some(prayer => {
-      const elapsedMin =
-        (now.getTime() - calendar.getTimes(date)[prayer].getTime()) / millisecondsInMinute;
-      return isInWindow(elapsedMin) || isInWindow(elapsedMin - alertOffsetsMin[prayer]);
-    }),
-  );
+  const endMin = MIN_EXCLUSION_DURATION_MIN + jitter * MAX_JITTER_MIN;
+  const adjacentDates = listDates(shiftDate(calendar.getDate(now), -1), 3);
+  return adjacentDates
+    .flatMap(date => listPrayerAndAlertTimes(calendar.getTimes(date), alertSettings))
+    .map(time => (now.getTime() - time.getTime()) / millisecondsInMinute)
+    .some(elapsedMin => elapsedMin >= startMin && elapsedMin < endMin);
 }
 
 /** Depends on time alone: uploading on change would reveal when Isha is logged, and each pause. */

@@ -9,18 +9,18 @@ const POLL_INTERVAL_MS = 60_000;
 function startTriggers(context: AppContext): Unsubscribe {
   const {appLifecycle, backgroundFetch, errorLog, networkMonitor, pushGateway} = context.services;
 
-  function syncIfActive(): void {
-    if (appLifecycle.isActive()) {
+  function syncInForeground(): void {
+    if (appLifecycle.isActive() && networkMonitor.isOnline()) {
       void syncAutomatically(context);
     }
   }
 
-  syncIfActive();
+  syncInForeground();
   backgroundFetch.start(() => syncInBackground(context)).catch(errorLog.recordError);
-  const pollTimer = setInterval(syncIfActive, POLL_INTERVAL_MS);
+  const pollTimer = setInterval(syncInForeground, POLL_INTERVAL_MS);
   const subscriptions = [
-    subscribeToForeground(context.stores, syncIfActive),
-    networkMonitor.subscribe(syncIfActive),
+    subscribeToForeground(context.stores, syncInForeground),
+    networkMonitor.subscribe(syncInForeground),
     // The server times a push, so skipping one would let it probe for the prayer times.
     pushGateway.onMessage(() => void syncCommunity(context)),
   ];

@@ -1,6 +1,5 @@
 import {replaceEqualDeep} from '@tanstack/react-query';
 import {isNearPrayerTime} from '../../domain/community/requestTiming';
-import {mapPrayers} from '../../domain/prayer';
 import {loadEssentialStores} from '../../store/loading';
 import type {AppContext} from '../appContext';
 import {recordRequestFailure} from './callServer';
@@ -40,9 +39,10 @@ export async function syncCommunity(context: AppContext): Promise<void> {
 /** The sync that the user did not ask for. It is skipped around prayer times and alerts. */
 export async function syncAutomatically(context: AppContext): Promise<void> {
   const {services, stores} = context;
+  await stores.alertSettings.load();
   const calendar = stores.prayerCalendar.getState();
   const options = {
-    alertOffsetsMin: mapPrayers(() => 0),
+    alertSettings: stores.alertSettings.getData(),
     jitter: stores.communityConnection.getState().timingJitter,
   };
   if (calendar && !isNearPrayerTime(calendar, services.clock.getNow(), options)) {

@@ -31,7 +31,7 @@ export const friends = {
     streak: 'Your streak',
     streakDetail: 'Only while you choose to show it',
     messages: 'Nudges and achievements',
-    messagesDetail: 'Those you send, and which ones you have read',
+    messagesDetail: 'What you send and when, and what you’ve read',
     delivery: 'Delivery details',
     deliveryDetail:
       'Your internet address, which isn’t stored, and a push token if your phone has one',
