@@ -1,10 +1,13 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Text} from '../../components/ui';
 import {isolateText} from '../../domain/community/displayName';
 import {useIsLargeText} from '../../hooks/useFontScale';
 import {SPACING} from '../../theme';
 import {Avatar} from './Avatar';
+
+const COMPACT_WINDOW_WIDTH = 360;
+const COMPACT_AVATAR_SIZE = 34;
 
 interface PersonSummaryProps {
   name: string;
@@ -16,9 +19,10 @@ interface PersonSummaryProps {
 
 export function PersonSummary({name, badge, children}: PersonSummaryProps): ReactElement {
   const isLargeText = useIsLargeText();
+  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
   return (
     <View style={styles.summary}>
-      {!isLargeText && <Avatar name={name} />}
+      {!isLargeText && <Avatar name={name} size={isCompact ? COMPACT_AVATAR_SIZE : undefined} />}
       <View style={styles.copy}>
         <View style={styles.nameLine}>
           <Text font="bold" style={styles.name}>
@@ -41,6 +45,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
   },
   copy: {flex: 1},
-  nameLine: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
-  name: {flexShrink: 1},
+  nameLine: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm},
+  name: {maxWidth: '100%'},
 });

@@ -24,21 +24,16 @@ export function SendToFriendsButton({achievement, isCompact}: SendToFriendsButto
   const now = useNow();
   const {showSnackbar} = context.stores.snackbar;
 
-  const send = useServerAction(
-    async () => {
-      const {deliveredCount: delivered, friendCount: total} = await sendAchievement(
-        context,
-        achievement,
-      );
-      showSnackbar({
-        message:
-          delivered < total
-            ? t('friends.send.partial', {delivered, total})
-            : t('friends.send.sent'),
-      });
-    },
-    {showsErrorSnackbar: true},
-  );
+  async function sendToFriends(): Promise<void> {
+    const report = await sendAchievement(context, achievement);
+    if (report.deliveredCount < report.friendCount) {
+      showSnackbar({message: t('friends.send.partial', {...report})});
+    } else {
+      context.services.haptics.playPulse('success');
+    }
+  }
+
+  const send = useServerAction(sendToFriends, {showsErrorSnackbar: true});
 
   function suggestFriendsTab(): void {
     showSnackbar({

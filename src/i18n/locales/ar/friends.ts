@@ -147,7 +147,8 @@ export const friends = {
   send: {
     action: 'إرسال إلى أصدقائي',
     sent: 'أُرسل إلى أصدقائك',
-    partial: 'وصل إلى {{delivered}} من أصل {{total}}. يمكنك إعادة الإرسال ليصل إلى البقية.',
+    partial:
+      'وصل إلى {{deliveredCount}} من أصل {{friendCount}}. يمكنك إعادة الإرسال ليصل إلى البقية.',
     notJoined: 'يلزم الانضمام إلى المجتمع للإرسال إلى الأصدقاء.',
     noFriends: 'تلزم إضافة صديق أولًا.',
     openFriends: 'فتح الأصدقاء',

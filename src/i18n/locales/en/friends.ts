@@ -137,7 +137,7 @@ export const friends = {
   send: {
     action: 'Send to my friends',
     sent: 'Sent to your friends',
-    partial: 'Sent to {{delivered}} of {{total}} friends. Send again to reach the rest.',
+    partial: 'Sent to {{deliveredCount}} of {{friendCount}} friends. Send again to reach the rest.',
     notJoined: 'Join the community to send this to friends.',
     noFriends: 'Add a friend first, then send this to them.',
     openFriends: 'Open Friends',
