@@ -71,7 +71,7 @@ export function sendTestMessage(
   }
 }
 
-export function createCommunity(fakes: FakeServices): void {
+function createCommunity(fakes: FakeServices): void {
   createMemberProfile(fakes);
   Object.entries(STREAKS_BY_FRIEND).forEach(([name, streak]) =>
     createFriendProfile(fakes, name, streak),
