@@ -22,8 +22,10 @@ export function ToolCard({title, summary, artwork, onPress}: ToolCardProps): Rea
       style={!isLargeText && styles.column}>
       <Card style={styles.card}>
         <View style={styles.artwork}>{artwork}</View>
-        <Text variant="heading">{title}</Text>
-        <Text variant="small" color="textMuted">
+        <Text variant="heading" isCentered={isLargeText}>
+          {title}
+        </Text>
+        <Text variant="small" color="textMuted" isCentered={isLargeText}>
           {summary}
         </Text>
       </Card>

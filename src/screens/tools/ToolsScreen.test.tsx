@@ -38,6 +38,13 @@ describe('Tasbih', () => {
     expect(screen.getByText('22 of 33 counted')).toBeOnTheScreen();
   });
 
+  test('a dhikr from Grow opens with its repeat count as the target', async () => {
+    await pressButtons('Back');
+    await pressControl('tab', 'Grow');
+    await pressButtons('Count in Tasbih');
+    expect(screen.getByLabelText('Count, 0 of 3')).toBeOnTheScreen();
+  });
+
   test('accepts the largest custom target in Arabic digits', async () => {
     await pressControl('radio', 'Custom');
     enterTexts({'Counts in a round': '٩٩٩٩'});
@@ -137,6 +144,14 @@ describe('Mecca Live', () => {
     await advanceTimers(15_000);
     await pressButtons(/^Mecca Live,/);
     expect(screen.getByText('Stream unavailable, try again')).toBeOnTheScreen();
+  });
+
+  test('Retry reconnects after a failure', async () => {
+    services.audioStream.setConnectionOutcome('error');
+    await pressButtons('Play');
+    await advanceTimers(CONNECTION_DELAY_MS);
+    await pressButtons('Retry');
+    expect(services.audioStream.connections).toHaveLength(2);
   });
 
   test('disables Play while offline', async () => {

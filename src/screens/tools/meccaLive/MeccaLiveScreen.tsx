@@ -9,6 +9,7 @@ import {
   Text,
   Touchable,
 } from '../../../components/ui';
+import {useFontScale} from '../../../hooks/useFontScale';
 import {useLocale} from '../../../hooks/useLocale';
 import {createThemedStyles, RADIUS, SIZE, SPACING} from '../../../theme';
 import {HaramSkyline} from './HaramSkyline';
@@ -27,10 +28,11 @@ export function MeccaLiveScreen(): ReactElement {
   const styles = useStyles();
   const {t} = useLocale();
   const {width, height} = useWindowDimensions();
+  const fontScale = useFontScale();
   const {state, isActive, togglePlayback} = useMeccaStream();
   const artworkWidth = Math.min(
     Math.min(width, SIZE.maxContentWidth) - 2 * SPACING.lg,
-    Math.max(MIN_ARTWORK_WIDTH, height - FIXED_CONTENT_HEIGHT),
+    Math.max(MIN_ARTWORK_WIDTH, height - FIXED_CONTENT_HEIGHT * fontScale),
   );
   // The banner states an error, so the player keeps its invitation to play.
   const captionState = state === 'error' ? 'idle' : state;
@@ -44,6 +46,7 @@ export function MeccaLiveScreen(): ReactElement {
           icon="alert-circle-outline"
           title={t('meccaLive.states.error.title')}
           message={t('meccaLive.states.error.message')}
+          action={{label: t('common.retry'), onPress: togglePlayback}}
         />
       )}
       <HeroCard gradient="night" pattern="none" style={styles.player}>

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Chip, Text} from '../../../components/ui';
 import {PRESET_TARGETS} from '../../../domain/tasbih/counter';
 import {useAppContext} from '../../../hooks/useAppContext';
+import {useIsLargeText} from '../../../hooks/useFontScale';
 import {useLocale} from '../../../hooks/useLocale';
 import {changeCounter} from '../../../tasks/tools/tasbihCounter';
 import {SPACING} from '../../../theme';
@@ -14,6 +15,7 @@ export function TargetPicker(): ReactElement {
   const {t} = useLocale();
   const target = useCounterValue(counter => counter.target);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isLargeText = useIsLargeText();
   const isCustom = !PRESET_TARGETS.includes(target);
   return (
     <View role="radiogroup" aria-label={t('tasbih.target.label')} style={styles.row}>
@@ -29,7 +31,11 @@ export function TargetPicker(): ReactElement {
         />
       ))}
       <Chip
-        label={isCustom ? t('tasbih.target.customValue', {target}) : t('tasbih.target.custom')}
+        label={
+          isCustom && !isLargeText
+            ? t('tasbih.target.customValue', {target})
+            : t('tasbih.target.custom')
+        }
         isSelected={isCustom}
         onPress={() => setIsSheetOpen(true)}
       />
