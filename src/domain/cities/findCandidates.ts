@@ -1,5 +1,5 @@
-import {calculateDistanceKm, type Coordinates} from '../geography';
-import {readCoordinates, readRadiusKm} from './readCity';
+import {calculateDistanceKm, toRadians, type Coordinates} from '../geography';
+import {readCoordinates, readLongitude, readRadiusKm} from './readCity';
 import {decodeInteger, INTEGER_WIDTH} from './tableEncoding';
 import type {CityTable} from './types';
 
@@ -22,9 +22,15 @@ export function findCandidates(
   const firstBand = Math.max(0, Math.floor(coordinates.latitude + 90 - marginDeg));
   const lastBand = Math.floor(coordinates.latitude + 90 + marginDeg);
   const idColumn = table.latitudeBands.slice(firstBand, lastBand + 1).join('');
+  const maxLatitude = Math.min(90, Math.abs(coordinates.latitude) + marginDeg);
+  const longitudeMarginDeg = marginDeg / Math.cos(toRadians(maxLatitude));
   const candidates: Candidate[] = [];
   for (let offset = 0; offset < idColumn.length; offset += INTEGER_WIDTH) {
     const id = decodeInteger(idColumn, offset);
+    const gapDeg = Math.abs(readLongitude(table, id) - coordinates.longitude);
+    if (Math.min(gapDeg, 360 - gapDeg) > longitudeMarginDeg) {
+      continue;
+    }
     const distanceKm = calculateDistanceKm(coordinates, readCoordinates(table, id));
     if (distanceKm <= maxDistanceKm) {
       candidates.push({id, distanceKm, radiusKm: readRadiusKm(table, id)});

@@ -12,10 +12,14 @@ function getElement<Element>(elements: Element[], index: number): Element {
   return element;
 }
 
+export function readLongitude(table: CityTable, id: number): number {
+  return (readColumn(table.longitudeColumn, id) - 180 * STEPS_PER_DEGREE) / STEPS_PER_DEGREE;
+}
+
 export function readCoordinates(table: CityTable, id: number): Coordinates {
   return {
     latitude: (readColumn(table.latitudeColumn, id) - 90 * STEPS_PER_DEGREE) / STEPS_PER_DEGREE,
-    longitude: (readColumn(table.longitudeColumn, id) - 180 * STEPS_PER_DEGREE) / STEPS_PER_DEGREE,
+    longitude: readLongitude(table, id),
   };
 }
 
