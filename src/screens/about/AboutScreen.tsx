@@ -13,6 +13,7 @@ import {
 import {useLocale} from '../../hooks/useLocale';
 import {SPACING} from '../../theme';
 import {Credits} from './Credits';
+import {RecordingCredits} from './RecordingCredits';
 
 const PRIVACY_TOPICS = [
   {name: 'free', icon: 'hand-heart-outline'},
@@ -50,6 +51,7 @@ export function AboutScreen(): ReactElement {
         message={t('about.review.message')}
       />
       <Credits />
+      <RecordingCredits />
     </Screen>
   );
 }

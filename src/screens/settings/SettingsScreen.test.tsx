@@ -121,6 +121,10 @@ describe('About', () => {
     await pressControl('button', /^About Awwab/);
   });
 
+  test('credits the bundled recording with its licence', () => {
+    expect(screen.getByText('GPL-2.0-or-later')).toBeOnTheScreen();
+  });
+
   test('says that the text is model-written and unreviewed', () => {
     expect(screen.getByText('Not reviewed by a scholar')).toBeOnTheScreen();
     expect(screen.getByText(/written by an AI model/)).toBeOnTheScreen();

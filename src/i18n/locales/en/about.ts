@@ -33,6 +33,10 @@ export const about = {
     places: 'Places',
     design: 'Type and icons',
   },
+  recordings: {
+    title: 'Adhan recordings',
+    footnote: 'The recordings are trimmed and converted for use as alerts.',
+  },
   credits: {
     quran: {
       title: 'Quran, Uthmani script',
