@@ -14,10 +14,11 @@ const RESERVED_HEIGHT = 530;
 const PATTERN_SIZE = 430;
 
 export function WelcomeHero(): ReactElement {
-  const {t} = useLocale();
+  const {t, language} = useLocale();
   const insets = useSafeAreaInsets();
   const freeHeight = useWindowDimensions().height - insets.top - insets.bottom - RESERVED_HEIGHT;
   const lanternHeight = Math.min(MAX_LANTERN_HEIGHT, Math.max(MIN_LANTERN_HEIGHT, freeHeight));
+  const hasCalligraphy = freeHeight >= MIN_LANTERN_HEIGHT;
   return (
     <View style={[styles.hero, {paddingTop: insets.top + SPACING.xxl}]}>
       <GradientFill />
@@ -27,18 +28,20 @@ export function WelcomeHero(): ReactElement {
         </View>
         <Lantern height={lanternHeight} />
       </View>
-      <Text
-        aria-hidden
-        variant="serif"
-        size={48}
-        maxScale={1}
-        color="onHeroAccent"
-        isCentered
-        style={styles.arabicName}>
-        {t('common.appName', {lng: 'ar'})}
-      </Text>
+      {hasCalligraphy && (
+        <Text
+          aria-hidden
+          variant="serif"
+          size={48}
+          maxScale={1}
+          color="onHeroAccent"
+          isCentered
+          style={styles.arabicName}>
+          {t('common.appName', {lng: 'ar'})}
+        </Text>
+      )}
       <Text role="heading" variant="display" size={34} color="onHero" isCentered>
-        {t('common.appName', {lng: 'en'})}
+        {t('common.appName', {lng: hasCalligraphy ? 'en' : language})}
       </Text>
       <Text color="onHeroMuted" isCentered>
         {t('onboarding.welcome.tagline')}

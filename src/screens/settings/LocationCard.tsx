@@ -59,6 +59,12 @@ export function LocationCard(): ReactElement {
 const styles = StyleSheet.create({
   card: {paddingBottom: SPACING.lg},
   source: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginBottom: SPACING.xs},
-  actions: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, marginTop: SPACING.md},
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+    marginTop: SPACING.md,
+  },
   shrinkable: {flexShrink: 1},
 });

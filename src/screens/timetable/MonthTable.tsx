@@ -1,7 +1,7 @@
 import {memo, useRef, type ReactElement} from 'react';
-import {ScrollView, StyleSheet, View, type LayoutChangeEvent} from 'react-native';
+import {FlatList, StyleSheet, View, type LayoutChangeEvent} from 'react-native';
 import {Card} from '../../components/ui';
-import {listMonthDates, type IsoDate, type IsoMonth} from '../../domain/calendarDate';
+import {listMonthDates, toIsoMonth, type IsoDate, type IsoMonth} from '../../domain/calendarDate';
 import {convertToHijriDate} from '../../domain/hijri';
 import {useIsLargeText} from '../../hooks/useFontScale';
 import {usePrayerCalendar} from '../../hooks/useSettings';
@@ -13,6 +13,7 @@ import {TableLegend} from './TableLegend';
 
 /** Space left above today's row by the initial scroll. */
 const TODAY_SCROLL_MARGIN = 88;
+const VISIBLE_ROW_COUNT = 15;
 
 interface MonthTableProps {
   month: IsoMonth;
@@ -20,33 +21,43 @@ interface MonthTableProps {
 }
 
 export const MonthTable = memo(function MonthTable({month, today}: MonthTableProps): ReactElement {
-  const calendar = usePrayerCalendar();
+  const {hijriOffset} = usePrayerCalendar();
   const isLargeText = useIsLargeText();
-  const scrollViewRef = useRef<ScrollView>(null);
+  const listRef = useRef<FlatList<IsoDate>>(null);
   const dates = listMonthDates(month);
+  // Row heights vary, so the days before today form the list header: its height is today's offset.
+  const headerDates = month === toIsoMonth(today) ? dates.filter(date => date < today) : [];
 
-  function scrollToRow({nativeEvent}: LayoutChangeEvent): void {
-    const y = Math.max(0, nativeEvent.layout.y - TODAY_SCROLL_MARGIN);
-    scrollViewRef.current?.scrollTo({y, animated: false});
+  function scrollPastHeader({nativeEvent}: LayoutChangeEvent): void {
+    const offset = Math.max(0, nativeEvent.layout.height - TODAY_SCROLL_MARGIN);
+    listRef.current?.scrollToOffset({offset, animated: false});
+  }
+
+  function renderDay(date: IsoDate): ReactElement {
+    const hijriDate = convertToHijriDate(date, hijriOffset);
+    return (
+      <View key={date}>
+        {(date === dates[0] || hijriDate.day === 1) && <HijriMonthHeading hijriDate={hijriDate} />}
+        <DayRow date={date} hijriDate={hijriDate} isToday={date === today} />
+      </View>
+    );
   }
 
   return (
     <>
       <Card style={styles.table}>
         {!isLargeText && <ColumnHeader />}
-        <ScrollView ref={scrollViewRef} contentContainerStyle={styles.rows}>
-          {dates.map((date, index) => {
-            const hijriDate = convertToHijriDate(date, calendar.hijriOffset);
-            return (
-              <View key={date} onLayout={date === today ? scrollToRow : undefined}>
-                {(index === 0 || hijriDate.day === 1) && (
-                  <HijriMonthHeading hijriDate={hijriDate} />
-                )}
-                <DayRow date={date} hijriDate={hijriDate} isToday={date === today} />
-              </View>
-            );
-          })}
-        </ScrollView>
+        <FlatList
+          ref={listRef}
+          ListHeaderComponent={
+            <View onLayout={scrollPastHeader}>{headerDates.map(renderDay)}</View>
+          }
+          data={dates.slice(headerDates.length)}
+          keyExtractor={date => date}
+          renderItem={({item}) => renderDay(item)}
+          initialNumToRender={VISIBLE_ROW_COUNT}
+          contentContainerStyle={styles.rows}
+        />
       </Card>
       <TableLegend dates={dates} />
     </>
@@ -54,6 +65,6 @@ export const MonthTable = memo(function MonthTable({month, today}: MonthTablePro
 });
 
 const styles = StyleSheet.create({
-  table: {flex: 1, margin: SPACING.sm, marginTop: 0, padding: 0, overflow: 'hidden'},
+  table: {flex: 1, margin: SPACING.sm, marginTop: SPACING.xs, padding: 0, overflow: 'hidden'},
   rows: {padding: SPACING.xs},
 });

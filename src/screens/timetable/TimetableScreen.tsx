@@ -1,4 +1,4 @@
-import {useDeferredValue, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {IconButton, Pager, Screen, ScreenHeader} from '../../components/ui';
 import {shiftMonth, toIsoMonth} from '../../domain/calendarDate';
@@ -19,8 +19,6 @@ export function TimetableScreen(): ReactElement {
   const [monthOffset, setMonthOffset] = useState(0);
   const month = shiftMonth(toIsoMonth(today), monthOffset);
   const monthName = formatDate(`${month}-01`, 'monthYear');
-  // The title responds to a tap at once; the table follows in an interruptible render.
-  const tableMonth = useDeferredValue(month);
   const todayButton = monthOffset !== 0 && (
     <IconButton
       icon="calendar-today-outline"
@@ -41,7 +39,7 @@ export function TimetableScreen(): ReactElement {
       }>
       <View style={styles.pager}>
         <Pager
-          title={`${monthName} · ${formatHijriMonthRange(month, hijriOffset, language)}`}
+          title={`${monthName}\n${formatHijriMonthRange(month, hijriOffset, language)}`}
           previous={{
             label: t('settings.timetable.previousMonth'),
             isDisabled: monthOffset <= -MAX_MONTH_OFFSET,
@@ -54,7 +52,7 @@ export function TimetableScreen(): ReactElement {
           }}
         />
       </View>
-      <MonthTable key={tableMonth} month={tableMonth} today={today} />
+      <MonthTable key={month} month={month} today={today} />
     </Screen>
   );
 }

@@ -14,7 +14,7 @@ export const settings = {
       ISNA: 'ISNA (North America)',
       Egypt: 'Egyptian Survey Authority',
       UmmAlQura: 'Umm al-Qura (Makkah)',
-      Karachi: 'Karachi (University of Islamic Sciences)',
+      Karachi: 'Karachi',
       Dubai: 'Dubai',
       Singapore: 'Singapore (MUIS)',
       Tehran: 'Tehran (Institute of Geophysics)',
