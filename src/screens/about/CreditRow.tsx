@@ -7,16 +7,19 @@ interface CreditRowProps {
   title: string;
   source: string;
   terms: string;
+  direction?: 'ltr';
 }
 
-export function CreditRow({title, source, terms}: CreditRowProps): ReactElement {
+export function CreditRow({title, source, terms, direction}: CreditRowProps): ReactElement {
   return (
     <View accessible style={styles.row}>
-      <Text font="medium">{title}</Text>
-      <Text variant="small" color="textMuted" selectable>
+      <Text direction={direction} font="medium">
+        {title}
+      </Text>
+      <Text direction={direction} variant="small" color="textMuted" selectable>
         {source}
       </Text>
-      <Text variant="caption" font="bold" color="primary">
+      <Text direction={direction} variant="caption" font="bold" color="primary">
         {terms}
       </Text>
     </View>

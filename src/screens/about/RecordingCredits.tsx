@@ -15,7 +15,13 @@ export function RecordingCredits(): ReactElement {
   return (
     <ListSection title={t('about.recordings.title')} footnote={t('about.recordings.footnote')}>
       {recordings.map(({name, title, author, sourceUrl, license}) => (
-        <CreditRow key={name} title={title} source={`${author}\n${sourceUrl}`} terms={license} />
+        <CreditRow
+          key={name}
+          title={title}
+          source={`${author}\n${sourceUrl}`}
+          terms={license}
+          direction="ltr"
+        />
       ))}
     </ListSection>
   );

@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: RADIUS.sheet,
     overflow: 'hidden',
   },
-  artwork: {alignItems: 'center', justifyContent: 'center'},
+  artwork: {alignItems: 'center', justifyContent: 'center', marginBottom: SPACING.xs},
   pattern: {position: 'absolute', paddingTop: SPACING.xl},
   // The hamza rises above the line box, and phones clip text at the view's edge.
   arabicName: {paddingTop: SPACING.lg},
