@@ -8,6 +8,8 @@ import {SnackbarHost} from './components/ui';
 import {useAppContext} from './hooks/useAppContext';
 import {useLocale} from './hooks/useLocale';
 import {RootNavigator} from './navigation/RootNavigator';
+import {DeletionDialogHost} from './screens/userData/DeletionDialogHost';
+import {UnreadableSettingsScreen} from './screens/userData/UnreadableSettingsScreen';
 import {COLORS_BY_SCHEME, ColorSchemeContext, type ColorScheme} from './theme';
 
 /** Distance above the bottom inset that clears the tab bar or a screen's footer button. */
@@ -30,10 +32,14 @@ export function AppShell(): ReactElement {
     <ColorSchemeContext value={colorScheme}>
       <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
       <View style={[styles.shell, {direction, backgroundColor}]}>
-        <StorageGate requiredStores={[stores.settings]}>
-          <RootNavigator />
-          <StorageFailureBanner />
-        </StorageGate>
+        <DeletionDialogHost>
+          <StorageGate
+            requiredStores={[stores.settings]}
+            failureView={<UnreadableSettingsScreen />}>
+            <RootNavigator />
+            <StorageFailureBanner />
+          </StorageGate>
+        </DeletionDialogHost>
         <SnackbarHost position={{bottom: insets.bottom + SNACKBAR_OFFSET}} />
       </View>
     </ColorSchemeContext>

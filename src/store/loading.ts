@@ -26,3 +26,20 @@ export async function loadAllStores(stores: Stores): Promise<void> {
 export async function retryStorage(stores: Stores): Promise<void> {
   await Promise.all([loadAllStores(stores), stores.persistence.flushWrites()]);
 }
+
+export function areAllStoresReady(stores: Stores): boolean {
+  return listLoadableStores(stores).every(store => store.getState().status === 'ready');
+}
+
+/** Deletes every document and leaves each store as on a first launch. */
+export async function eraseAllStores(stores: Stores): Promise<void> {
+  await stores.persistence.eraseDocuments(async () => {
+    // Loads are serialized per store, so this waits for any that could still deliver erased data.
+    await loadAllStores(stores);
+    listLoadableStores(stores).forEach(store => store.unload());
+  });
+  await loadAllStores(stores);
+  if (!areAllStoresReady(stores)) {
+    throw new Error('A store is unreadable after eraseDocuments');
+  }
+}

@@ -23,8 +23,11 @@ export interface Persistence extends StoreApi<PersistenceState> {
   writeDocument: (key: string, data: unknown) => void;
   /** Writes everything queued. Never rejects: a failure sets `hasUnsavedChanges`. */
   flushWrites: () => Promise<void>;
-  /** Discards queued writes and deletes every document. */
-  eraseDocuments: () => Promise<void>;
+  /**
+   * Deletes every document, runs `onErased`, and discards each write queued until it has finished.
+   * If the deletion fails, this rejects and the queue is kept.
+   */
+  eraseDocuments: (onErased?: () => Promise<void>) => Promise<void>;
 }
 
 export function createPersistence(storage: KeyValueStorage, errorLog: ErrorLog): Persistence {
@@ -74,9 +77,10 @@ export function createPersistence(storage: KeyValueStorage, errorLog: ErrorLog):
       queuedEntries[key] = JSON.stringify({version: STORAGE_VERSION, data});
       void flushWrites();
     },
-    eraseDocuments: () =>
+    eraseDocuments: onErased =>
       writeMutex.runExclusive(async () => {
         await storage.clear();
+        await onErased?.();
         queuedEntries = {};
         store.setState({hasUnsavedChanges: false});
       }),
