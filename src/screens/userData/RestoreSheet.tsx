@@ -50,7 +50,7 @@ export function RestoreSheet({backup, onRestored, onClose}: RestoreSheetProps): 
       footer={
         <Button
           icon="backup-restore"
-          label={t(failure ? 'common.retry' : 'backup.restore.confirm')}
+          label={t(failure ? 'backup.restore.retry' : 'backup.restore.confirm')}
           isBusy={isImporting}
           onPress={startImport}
         />

@@ -14,6 +14,7 @@ export const backup = {
     sheetTitle: 'Your backup',
     exportDate: 'Made on {{date}}',
     confirm: 'Restore',
+    retry: 'Try again',
     imported: 'Your backup is restored',
     unchanged: 'This backup has nothing new to add',
     failureTitle: 'The backup isn’t restored yet',
