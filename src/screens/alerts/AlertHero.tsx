@@ -51,5 +51,5 @@ export function HeroTime({label, time, detail}: HeroTimeProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: {minHeight: 128, flexDirection: 'row', paddingVertical: 0, paddingEnd: SPACING.sm},
-  copy: {flex: 1, justifyContent: 'center', paddingVertical: SPACING.lg},
+  copy: {flex: 1, justifyContent: 'center', paddingVertical: SPACING.lg, paddingEnd: SPACING.xs},
 });

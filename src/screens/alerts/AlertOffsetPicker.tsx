@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
   presets: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACING.xs,
+    justifyContent: 'center',
+    columnGap: SPACING.sm,
   },
 });

@@ -1,5 +1,6 @@
 import {
   AndroidCategory,
+  AndroidDefaults,
   AndroidImportance,
   AndroidVisibility,
   EventType,
@@ -62,7 +63,8 @@ function toAndroidOptions({channel: {key}, prayedAction}: LocalNotification): No
     showTimestamp: true,
     pressAction: {id: OPEN_ACTION_ID},
     actions: prayedAction && [{title: prayedAction.label, pressAction: {id: PRAYED_ACTION_ID}}],
-    // Android 7 has no channels and reads these two from the notification.
+    // Android 7 has no channels and reads these options from the notification.
+    defaults: [AndroidDefaults.LIGHTS],
     importance: AndroidImportance.HIGH,
     ...getSoundOption(key),
   };
