@@ -44,7 +44,7 @@ describe('notifications', () => {
     sendTestMessage(services, {from: 'Bilal', prayer: 'asr'});
     await syncCommunity(context);
     expect(showFriendNotification.mock.lastCall[1].title).toBe(
-      'من \u2068Bilal\u2069: حان وقت العصر',
+      'من \u2068Bilal\u2069: حانت صلاة العصر',
     );
   });
 

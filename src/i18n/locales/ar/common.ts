@@ -13,7 +13,7 @@ export const common = {
   undo: 'تراجع',
   decrease: 'إنقاص {{label}}',
   increase: 'زيادة {{label}}',
-  failure: 'تعذّر إتمام ذلك. حاول مرة أخرى.',
+  failure: 'تعذّر إتمام ذلك. يُرجى إعادة المحاولة.',
   tabs: {Today: 'اليوم', Tracker: 'صلاتي', Grow: 'الزاد', Tools: 'الأدوات', Friends: 'الأصدقاء'},
   times: {
     fajr: 'الفجر',
@@ -27,6 +27,6 @@ export const common = {
   storage: {
     readFailureTitle: 'تعذّرت قراءة بياناتك',
     readFailure: 'تعذّرت قراءة بعض البيانات المحفوظة، وقد تُركت كما هي.',
-    writeFailure: 'لم تُحفظ آخر تغييراتك بعد. تحقّق من المساحة المتاحة في هاتفك.',
+    writeFailure: 'لم تُحفظ آخر تغييراتك بعد. يُرجى التحقق من المساحة المتاحة في هاتفك.',
   },
 } as const;

@@ -41,7 +41,7 @@ export const qibla = {
     poleTitle: 'بالقرب من قطب مغناطيسي',
     pole: 'لا يُعتمد على البوصلة هنا. استعن بالاتجاه أعلاه مع خريطة، أو استدلّ بالشمس.',
   },
-  fromTrueNorth: 'من الشمال الجغرافي باتجاه عقارب الساعة',
+  fromTrueNorth: 'من الشمال الحقيقي باتجاه عقارب الساعة',
   distanceToKaaba: '{{distance}} إلى الكعبة',
   cardinals: {N: 'ش', E: 'ق', S: 'ج', W: 'غ'},
   points: {

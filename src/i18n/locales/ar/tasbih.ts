@@ -1,6 +1,6 @@
 export const tasbih = {
   title: 'المسبحة',
-  subtitle: 'المس أي موضع في الدائرة',
+  subtitle: 'تكفي لمسة على الدائرة',
   card: {
     idle: 'لعدّ أذكارك',
     firstRound: 'العدد {{value}} من {{target}}',

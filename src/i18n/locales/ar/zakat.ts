@@ -52,7 +52,7 @@ export const zakat = {
     net: 'صافي المال',
     nisab: {silver: 'النصاب، {{grams}} غ من الفضة', gold: 'النصاب، {{grams}} غ من الذهب'},
     above: 'يزيد مالك على النصاب بمقدار {{amount}}.',
-    equal: 'مالك يساوي النصاب تمامًا.',
+    equal: 'يساوي مالك النصاب تمامًا.',
     below: 'يقل مالك عن النصاب بمقدار {{amount}}.',
     breakdown: 'التفاصيل',
     metals: {
