@@ -52,6 +52,7 @@ export async function startPreviewApp(
   fakes.clock.start();
 
   const services = scenario.isLive ? {...fakes, communityApi: createPreviewCommunityApi()} : fakes;
+  performance.mark('appStart');
   const stores = createStores(services);
   activeRoot = createRoot(container);
   activeRoot.render(

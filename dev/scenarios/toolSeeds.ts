@@ -1,5 +1,5 @@
 import {millisecondsInDay, millisecondsInHour} from 'date-fns/constants';
-import {loadPresetPhrases} from '../../src/content/loadPresetPhrases';
+import {loadPresetPhrases} from '../../src/content/loaders';
 import {addSession, type TasbihHistory} from '../../src/domain/tasbih/history';
 import {calculateZakat} from '../../src/domain/zakat/calculateZakat';
 import type {Metal, ZakatCalculation, ZakatFigures} from '../../src/domain/zakat/figures';

@@ -1,4 +1,5 @@
 // Each file is required on first use, so that none is evaluated at app start.
+import type {TasbihPhrase} from '../domain/tasbih/phrase';
 import type {
   AdhkarSetName,
   Challenge,
@@ -47,4 +48,8 @@ export function loadAdhkarSets(): Record<AdhkarSetName, number[]> {
 
 export function loadCheckIns(): Record<Feeling, CheckIn[]> {
   return require('./checkIns.json') as Record<Feeling, CheckIn[]>;
+}
+
+export function loadPresetPhrases(): [TasbihPhrase, ...TasbihPhrase[]] {
+  return require('./tasbihPhrases.json') as [TasbihPhrase, ...TasbihPhrase[]];
 }

@@ -1,7 +1,5 @@
-import {addMonths} from 'date-fns/addMonths';
 import {millisecondsInDay} from 'date-fns/constants';
 import {getDaysInMonth} from 'date-fns/getDaysInMonth';
-import {lightFormat} from 'date-fns/lightFormat';
 import {parseISO} from 'date-fns/parseISO';
 
 /** A civil date, "YYYY-MM-DD". It has no zone, and string order is chronological order. */
@@ -44,7 +42,9 @@ export function toIsoMonth(date: IsoDate): IsoMonth {
 }
 
 export function shiftMonth(month: IsoMonth, monthCount: number): IsoMonth {
-  return lightFormat(addMonths(parseISO(month), monthCount), 'yyyy-MM');
+  const firstDay = new Date(`${month}-01`);
+  firstDay.setUTCMonth(firstDay.getUTCMonth() + monthCount);
+  return toIsoMonth(firstDay.toISOString());
 }
 
 export function listMonthDates(month: IsoMonth): IsoDate[] {

@@ -1,5 +1,4 @@
-import {monthsInYear} from 'date-fns/constants';
-import {toIsoMonth, type IsoDate, type IsoMonth} from '../calendarDate';
+import {shiftMonth, toIsoMonth, type IsoDate} from '../calendarDate';
 import {isDayComplete, listMonthRuns} from './monthRuns';
 import type {MonthLogs} from './prayerLog';
 import type {TrackerHistory} from './prayerStatus';
@@ -17,21 +16,12 @@ const NO_CURRENT_STREAK = {current: 0, firstDate: null, lastDate: null};
 
 const completeDayCounts = new WeakMap<MonthLogs, number>();
 
-/** Equals `shiftMonth(month, 1)`, which is too slow to call for every month on every log. */
-function getNextMonth(month: IsoMonth): IsoMonth {
-  const year = Number(month.slice(0, 4));
-  const monthNumber = Number(month.slice(5));
-  return monthNumber === monthsInYear
-    ? `${year + 1}-01`
-    : `${year}-${String(monthNumber + 1).padStart(2, '0')}`;
-}
-
 /** `history` must hold every stored month. Logs dated after its current slot are not counted. */
 export function calculateStreaks(history: TrackerHistory): Streaks {
   const firstMonth = toIsoMonth(getFirstDate(history));
   const lastMonth = toIsoMonth(history.currentSlot.date);
   const streaks: Streaks = {...NO_CURRENT_STREAK, best: 0};
-  for (let month = firstMonth; month <= lastMonth; month = getNextMonth(month)) {
+  for (let month = firstMonth; month <= lastMonth; month = shiftMonth(month, 1)) {
     listMonthRuns(history, month).forEach((run, index) => {
       if (index > 0) {
         Object.assign(streaks, NO_CURRENT_STREAK);

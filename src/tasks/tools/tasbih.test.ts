@@ -1,6 +1,6 @@
 import {buildTasbihHistory} from '../../../dev/scenarios/toolSeeds';
 import {createTestContext, loadContext} from '../../../dev/testing/testContext';
-import {loadPresetPhrases} from '../../content/loadPresetPhrases';
+import {loadPresetPhrases} from '../../content/loaders';
 import {getCounter} from '../../domain/tasbih/counter';
 import {listSessions} from '../../domain/tasbih/history';
 import {parseCustomPhrase} from '../../domain/tasbih/phrase';

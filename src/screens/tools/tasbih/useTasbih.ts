@@ -1,5 +1,5 @@
 import {useStore} from 'zustand';
-import {loadPresetPhrases} from '../../../content/loadPresetPhrases';
+import {loadPresetPhrases} from '../../../content/loaders';
 import {getCounter, type TasbihCounter} from '../../../domain/tasbih/counter';
 import type {TasbihPhrase} from '../../../domain/tasbih/phrase';
 import {useAppContext} from '../../../hooks/useAppContext';
