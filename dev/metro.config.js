@@ -1,8 +1,11 @@
 const path = require('node:path');
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-module.exports = mergeConfig(getDefaultConfig(path.resolve(__dirname, '..')), {
+const defaultConfig = getDefaultConfig(path.resolve(__dirname, '..'));
+
+module.exports = mergeConfig(defaultConfig, {
   resolver: {
+    assetExts: [...defaultConfig.resolver.assetExts, 'ogg'],
     platforms: ['web'],
     resolverMainFields: ['browser', 'module', 'main'],
     unstable_conditionNames: ['browser'],

@@ -1,6 +1,7 @@
 import {createRoot, type Root} from 'react-dom/client';
 import {App} from '../../src/App';
 import {createStores} from '../../src/store';
+import {registerBackgroundHandlers} from '../../src/tasks/startup';
 import type {FakeServices} from '../fakes';
 import {getScenario, SCENARIOS} from '../scenarios';
 import {configureDevice, seedStorage} from '../scenarios/scenario';
@@ -54,6 +55,7 @@ export async function startPreviewApp(
   const services = scenario.isLive ? {...fakes, communityApi: createPreviewCommunityApi()} : fakes;
   performance.mark('appStart');
   const stores = createStores(services);
+  registerBackgroundHandlers({services, stores});
   activeRoot = createRoot(container);
   activeRoot.render(
     <DeviceFrame stores={stores} hasSystemBars={options.systemBars}>
