@@ -14,6 +14,8 @@ import {COLORS_BY_SCHEME, ColorSchemeContext, type ColorScheme} from './theme';
 
 /** Distance above the bottom inset that clears the tab bar or a screen's footer button. */
 const SNACKBAR_OFFSET = 72;
+/** The footers of onboarding have two rows of buttons. */
+const ONBOARDING_SNACKBAR_OFFSET = 132;
 
 function useActiveColorScheme(): ColorScheme {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -28,6 +30,8 @@ export function AppShell(): ReactElement {
   const insets = useSafeAreaInsets();
   const colorScheme = useActiveColorScheme();
   const backgroundColor = COLORS_BY_SCHEME[colorScheme].background;
+  const isOnboarded = useStore(stores.settings, state => state.data.onboarded);
+  const snackbarOffset = isOnboarded ? SNACKBAR_OFFSET : ONBOARDING_SNACKBAR_OFFSET;
   return (
     <ColorSchemeContext value={colorScheme}>
       <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
@@ -40,7 +44,7 @@ export function AppShell(): ReactElement {
             <StorageFailureBanner />
           </StorageGate>
         </DeletionDialogHost>
-        <SnackbarHost position={{bottom: insets.bottom + SNACKBAR_OFFSET}} />
+        <SnackbarHost position={{bottom: insets.bottom + snackbarOffset}} />
       </View>
     </ColorSchemeContext>
   );
