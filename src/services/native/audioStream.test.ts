@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import TrackPlayer, {Event, State} from 'react-native-track-player';
 import {createNativeAudioStream} from './audioStream';
 
@@ -6,6 +7,7 @@ jest.mock('react-native-track-player', () => {
   const methodNames = [
     'addEventListener',
     'load',
+    'pause',
     'play',
     'registerPlaybackService',
     'reset',
@@ -28,11 +30,14 @@ const SOURCE = {url: 'https://stream.invalid/live.m3u8', title: 'Title', subtitl
 
 let stream;
 
-beforeEach(() => {
+function createStream(platform) {
   jest.resetAllMocks();
+  jest.replaceProperty(Platform, 'OS', platform);
   jest.spyOn(console, 'error').mockImplementation();
   stream = createNativeAudioStream();
-});
+}
+
+beforeEach(() => createStream('ios'));
 
 afterEach(async () => {
   stream.stop();
@@ -105,11 +110,32 @@ test.each([
   ['a notification sound', 'playing', Event.RemoteDuck, {paused: false}],
   ['Stop on the lock screen', 'idle', Event.RemoteStop, undefined],
   ['Pause on the lock screen', 'idle', Event.RemotePause, undefined],
-  ['the headset button', 'idle', Event.RemotePlayPause, undefined],
 ])('%s during playback gives the status %s', async (_, expected, event, payload) => {
   await startPlayback();
   await emitEvent(event, payload);
   expect(stream.getStatus()).toBe(expected);
+});
+
+test('the headset button pauses playback on Android', async () => {
+  createStream('android');
+  await startPlayback();
+  await emitEvent(Event.RemotePlayPause);
+  expect(stream.getStatus()).toBe('idle');
+});
+
+test('adds no listener for RemotePlayPause on iOS', () => {
+  const eventNames = TrackPlayer.addEventListener.mock.calls.map(([name]) => name);
+  expect(eventNames).not.toContain(Event.RemotePlayPause);
+});
+
+test.each([
+  ['ios', 'pause'],
+  ['android', 'stop'],
+])('a remote Pause on %s calls TrackPlayer.%s', async (platform, methodName) => {
+  createStream(platform);
+  await startPlayback();
+  await emitEvent(Event.RemotePause);
+  expect(TrackPlayer[methodName]).toHaveBeenCalledTimes(1);
 });
 
 test('Play on the lock screen reconnects after Pause', async () => {

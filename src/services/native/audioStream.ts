@@ -1,4 +1,5 @@
 import {Mutex} from 'async-mutex';
+import {Platform} from 'react-native';
 import TrackPlayer, {
   AppKilledPlaybackBehavior,
   Capability,
@@ -22,6 +23,14 @@ const PLAYER_OPTIONS = {
 /** Never settles: in the background, Android runs timers only while a headless task is pending. */
 function runPlaybackService(): Promise<void> {
   return new Promise(() => undefined);
+}
+
+/**
+ * A paused Android player keeps downloading, so it is stopped. On iOS the headset button emits
+ * RemotePlay only in the paused state.
+ */
+function suspendPlayer(): Promise<void> {
+  return Platform.OS === 'ios' ? TrackPlayer.pause() : TrackPlayer.stop();
 }
 
 /** Also registers the playback service, so call it once, from the entry point. */
@@ -61,10 +70,10 @@ export function createNativeAudioStream(): AudioStream {
     controller.reportStatus('error');
   }
 
-  /** Disconnects but keeps the track, so the lock screen still offers Play. */
+  /** Keeps the track, so the lock screen still offers Play. */
   function pauseStream(): void {
     controller.reportStatus('idle');
-    commandMutex.runExclusive(() => TrackPlayer.stop()).catch(recordError);
+    commandMutex.runExclusive(suspendPlayer).catch(recordError);
   }
 
   function resumeStream(): void {
@@ -93,9 +102,12 @@ export function createNativeAudioStream(): AudioStream {
   TrackPlayer.addEventListener(Event.RemotePlay, resumeStream);
   TrackPlayer.addEventListener(Event.RemotePause, pauseStream);
   TrackPlayer.addEventListener(Event.RemoteStop, controller.stop);
-  TrackPlayer.addEventListener(Event.RemotePlayPause, () =>
-    isStreamActive(controller.getStatus()) ? pauseStream() : resumeStream(),
-  );
+  // The iOS module does not declare this event, and React Native reports a listener as an error.
+  if (Platform.OS === 'android') {
+    TrackPlayer.addEventListener(Event.RemotePlayPause, () =>
+      isStreamActive(controller.getStatus()) ? pauseStream() : resumeStream(),
+    );
+  }
   TrackPlayer.addEventListener(Event.RemoteDuck, ({paused}) => {
     if (paused) {
       controller.stop();
