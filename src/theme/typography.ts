@@ -42,3 +42,14 @@ export const BASELINE_SHIFT_EM: Record<FontName, number> = {
   serif: 0,
   quran: 0,
 };
+
+const TAJAWAL_EXTENT_EM = {above: 1.09, below: 0.77};
+
+/** How far each font's Arabic glyphs and stacked marks reach from the center of a line, in em. */
+export const ARABIC_EXTENT_EM: Record<FontName, {above: number; below: number}> = {
+  regular: TAJAWAL_EXTENT_EM,
+  medium: TAJAWAL_EXTENT_EM,
+  bold: TAJAWAL_EXTENT_EM,
+  serif: {above: 1.25, below: 1.02},
+  quran: {above: 1.25, below: 1.48},
+};

@@ -38,7 +38,10 @@ export function Banner({
     <View style={[styles.banner, containerStyle]}>
       <Icon name={icon} color={contentColor} />
       <View style={styles.content}>
-        <View aria-live="polite" style={[styles.copy, {flexBasis: MIN_COPY_WIDTH * fontScale}]}>
+        <View
+          accessible
+          aria-live="polite"
+          style={[styles.copy, {flexBasis: MIN_COPY_WIDTH * fontScale}]}>
           {title !== undefined && (
             <Text font="bold" size={15}>
               {title}

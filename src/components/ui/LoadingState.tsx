@@ -3,12 +3,14 @@ import {ActivityIndicator, StyleSheet} from 'react-native';
 import {useLocale} from '../../hooks/useLocale';
 import {SPACING, useColors} from '../../theme';
 
+/** `ActivityIndicator` does not translate `aria-label` for the native view. */
 export function LoadingState(): ReactElement {
   const {t} = useLocale();
   const colors = useColors();
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessible
+      accessibilityLabel={t('common.loading')}
       size="large"
       color={colors.primary}
       style={styles.indicator}

@@ -1,4 +1,11 @@
-import type {ReactElement, ReactNode} from 'react';
+import {
+  createContext,
+  useContext,
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {Modal, Pressable, StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
@@ -15,32 +22,71 @@ interface OverlayProps {
   children: ReactNode;
 }
 
+/** Sets the overlay that the enclosing modal draws above its own content. */
+const SetNestedOverlayContext = createContext<((props: OverlayProps | null) => void) | null>(null);
+
 /**
  * The modal layer of sheets and dialogs, open while mounted. iOS presents one modal per view
  * controller, so a second overlay must be a child of the first, never its sibling or successor.
+ * The child shares its parent's modal: if two unmount together, iOS dismisses only the upper one.
  */
-export function Overlay({alignment, onClose, children}: OverlayProps): ReactElement {
+export function Overlay(props: OverlayProps): ReactElement | null {
+  const setNestedOverlay = useContext(SetNestedOverlayContext);
+  useLayoutEffect(() => {
+    setNestedOverlay?.(props);
+    return () => setNestedOverlay?.(null);
+  }, [setNestedOverlay, props]);
+  return setNestedOverlay ? null : <OverlayModal {...props} />;
+}
+
+function OverlayModal(props: OverlayProps): ReactElement {
   const styles = useStyles();
   const {direction} = useLocale();
   const top = useSafeAreaInsets().top + SPACING.sm;
+  const [nestedOverlay, setNestedOverlay] = useState<OverlayProps | null>(null);
+  const {onClose} = nestedOverlay ?? props;
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <GestureHandlerRootView style={[styles.fill, {direction}]}>
-        <Animated.View
-          entering={FadeIn.duration(DURATION_MS.short)}
-          style={StyleSheet.absoluteFill}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
-        </Animated.View>
-        <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
-          <View
-            onAccessibilityEscape={onClose}
-            style={[styles.passThrough, {justifyContent: alignment, paddingTop: top}]}>
-            {children}
-          </View>
-        </KeyboardAvoidingView>
+        <SetNestedOverlayContext value={setNestedOverlay}>
+          <OverlayLayer {...props} paddingTop={top} isCovered={nestedOverlay !== null} />
+        </SetNestedOverlayContext>
+        {nestedOverlay && <OverlayLayer {...nestedOverlay} paddingTop={top} isCovered={false} />}
         <SnackbarHost position={{top}} />
       </GestureHandlerRootView>
     </Modal>
+  );
+}
+
+interface OverlayLayerProps extends OverlayProps {
+  paddingTop: number;
+  isCovered: boolean;
+}
+
+/** Its root is not collapsable, because a flattened view never receives the escape gesture. */
+function OverlayLayer({
+  alignment,
+  onClose,
+  paddingTop,
+  isCovered,
+  children,
+}: OverlayLayerProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View
+      aria-hidden={isCovered}
+      collapsable={false}
+      onAccessibilityEscape={onClose}
+      style={StyleSheet.absoluteFill}>
+      <Animated.View entering={FadeIn.duration(DURATION_MS.short)} style={StyleSheet.absoluteFill}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
+      </Animated.View>
+      <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
+        <View style={[styles.passThrough, {justifyContent: alignment, paddingTop}]}>
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -1,5 +1,10 @@
-import type {ReactElement} from 'react';
-import {Text as NativeText, type TextProps as NativeTextProps, type TextStyle} from 'react-native';
+import {Children, type ReactElement, type ReactNode} from 'react';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 import {useFontScale} from '../../hooks/useFontScale';
 import {useLocale} from '../../hooks/useLocale';
 import {
@@ -11,6 +16,9 @@ import {
   type FontName,
   type TextVariant,
 } from '../../theme';
+import {getGlyphOverflowStyle} from './getGlyphOverflowStyle';
+
+const ARABIC_CHARACTER = /[\u0600-\u06FF]/;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -24,6 +32,14 @@ interface TextProps extends NativeTextProps {
   maxScale?: number;
   /** Overrides the interface's direction, for codes and text in the other language. */
   direction?: 'ltr' | 'rtl';
+  /** Passed on as `accessibilityLiveRegion`: React Native translates this alias only for views. */
+  'aria-live'?: 'polite';
+}
+
+function containsArabic(children: ReactNode): boolean {
+  return Children.toArray(children).some(
+    child => typeof child === 'string' && ARABIC_CHARACTER.test(child),
+  );
 }
 
 export function Text({
@@ -34,6 +50,7 @@ export function Text({
   size,
   maxScale,
   direction,
+  'aria-live': liveRegion,
   style,
   ...textProps
 }: TextProps): ReactElement {
@@ -54,5 +71,15 @@ export function Text({
     top: Math.round(fontSize * BASELINE_SHIFT_EM[fontName]),
     writingDirection: direction ?? locale.direction,
   };
-  return <NativeText allowFontScaling={false} style={[textStyle, style]} {...textProps} />;
+  const overflowStyle =
+    containsArabic(textProps.children) &&
+    getGlyphOverflowStyle(fontName, StyleSheet.flatten([textStyle, style]));
+  return (
+    <NativeText
+      accessibilityLiveRegion={liveRegion}
+      allowFontScaling={false}
+      style={[textStyle, style, overflowStyle]}
+      {...textProps}
+    />
+  );
 }

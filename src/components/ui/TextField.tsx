@@ -1,9 +1,16 @@
-import {useState, type ReactElement, type Ref} from 'react';
-import {TextInput, View, type TextInputProps, type TextStyle} from 'react-native';
+import {useContext, useEffect, useState, type ReactElement, type Ref} from 'react';
+import {
+  AccessibilityInfo,
+  TextInput,
+  View,
+  type TextInputProps,
+  type TextStyle,
+} from 'react-native';
 import {useFontScale} from '../../hooks/useFontScale';
 import {useLocale} from '../../hooks/useLocale';
 import {
   BASELINE_SHIFT_EM,
+  ColorSchemeContext,
   createThemedStyles,
   FONT_FAMILIES,
   RADIUS,
@@ -39,6 +46,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const colorScheme = useContext(ColorSchemeContext);
   const locale = useLocale();
   const [isFocused, setIsFocused] = useState(false);
   const fontSize = TEXT_VARIANTS.body.size * Math.min(useFontScale(), TEXT_VARIANTS.body.maxScale);
@@ -50,6 +58,13 @@ export function TextField({
   };
   const hasError = error !== undefined;
   const note = error ?? hint;
+
+  // A live region would reach only Android's screen reader.
+  useEffect(() => {
+    if (error !== undefined) {
+      AccessibilityInfo.announceForAccessibility(error);
+    }
+  }, [error]);
 
   return (
     <View style={styles.field}>
@@ -63,6 +78,7 @@ export function TextField({
           allowFontScaling={false}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
+          keyboardAppearance={colorScheme}
           onFocus={() => setIsFocused(true)}
           onBlur={event => {
             setIsFocused(false);
@@ -78,7 +94,7 @@ export function TextField({
         )}
       </View>
       {note !== undefined && (
-        <Text aria-live="polite" variant="small" color={hasError ? 'error' : 'textMuted'}>
+        <Text variant="small" color={hasError ? 'error' : 'textMuted'}>
           {note}
         </Text>
       )}
