@@ -26,8 +26,9 @@ const SKY_BY_LATEST_TIME: Record<TimeName, SkyPhase> = {
 
 export interface WidgetLocale extends Pick<WidgetSnapshot, 'isRightToLeft' | 'labels'> {
   formatTime: (instant: Date) => string;
+  /** Omits AM and PM, for which a column has no room. */
+  formatShortTime: (instant: Date) => string;
   formatTimeName: (name: TimeName, date: IsoDate) => string;
-  formatDate: (date: IsoDate) => string;
   formatHijriDate: (date: IsoDate) => string;
 }
 
@@ -49,10 +50,9 @@ function buildDay({calendar, logsByMonth, locale}: SnapshotInputs, date: IsoDate
   const times = calendar.getTimes(date);
   const logs = getDayLogs(logsByMonth, date);
   return {
-    date: locale.formatDate(date),
     times: TIME_NAMES.map(name => ({
       name: locale.formatTimeName(name, date),
-      time: locale.formatTime(times[name]),
+      time: locale.formatShortTime(times[name]),
       mark: getMark(logs, name),
     })),
   };

@@ -13,7 +13,6 @@ export interface WidgetTime {
 }
 
 export interface WidgetDay {
-  date: string;
   times: WidgetTime[];
 }
 

@@ -5,6 +5,8 @@ import {getCityLabel, type SavedLocation} from '../../domain/savedLocation';
 import type {WidgetLocale} from '../../domain/widgets/buildSnapshot';
 import type {Locale} from '../../i18n/locale';
 
+const DAY_PERIOD_SUFFIX = /\s.*/;
+
 /** Names and Hijri dates are memoized: formatting each occurrence would take longer than a frame. */
 export function createWidgetLocale(
   locale: Locale,
@@ -23,11 +25,11 @@ export function createWidgetLocale(
       openMessage: t('widgets.openMessage'),
     },
     formatTime: instant => locale.formatTime(instant, calendar),
+    formatShortTime: instant => locale.formatTime(instant, calendar).replace(DAY_PERIOD_SUFFIX, ''),
     formatTimeName: (name, date) => {
       const key = name === 'dhuhr' && isFriday(date) ? 'jumuah' : name;
       return (textByKey[key] ??= locale.formatTimeName(name, date));
     },
-    formatDate: date => locale.formatDate(date, 'shortDayMonth'),
     formatHijriDate: date =>
       (textByKey[date] ??= locale.formatHijriDate(convertToHijriDate(date, calendar.hijriOffset))),
   };

@@ -26,6 +26,15 @@ test('uses the app’s language and direction', async () => {
   expect([isRightToLeft, labels.city, days[0].times[0].name]).toEqual([true, 'لندن', 'الفجر']);
 });
 
+test('on a 12-hour clock, only the next prayer has AM or PM', async () => {
+  context.stores.device.setState({uses24HourClock: false});
+
+  await syncWidgets(context);
+
+  const {days, entries} = publisher.getSnapshot();
+  expect(entries[0].nextTime).toBe(`${days[0].times[0].time}\u00A0AM`);
+});
+
 test('publishes a prayer logged from a notification', async () => {
   const slot = {date: '2027-01-09', prayer: 'asr'};
 

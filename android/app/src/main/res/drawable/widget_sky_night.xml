@@ -1,0 +1,7 @@
+<shape xmlns:android="http://schemas.android.com/apk/res/android">
+    <corners android:radius="22dp" />
+    <gradient
+        android:angle="270"
+        android:endColor="@color/sky_night_end"
+        android:startColor="@color/sky_night_start" />
+</shape>
