@@ -40,7 +40,7 @@ function listRequiredFileNames(iosDirectory: string, targetName: string): string
 function listUnbuiltFiles(iosDirectory: string, {props}: PBXNativeTarget): string[] {
   const builtFileNames = props.buildPhases
     .flatMap(phase => phase.props.files)
-    .map(buildFile => buildFile.props.fileRef?.getDisplayName());
+    .map(buildFile => String(buildFile.props.fileRef?.getDisplayName()));
   return listRequiredFileNames(iosDirectory, props.name)
     .filter(fileName => !builtFileNames.includes(fileName))
     .map(fileName => `${fileName} is in no build phase of target ${props.name}`);
