@@ -25,7 +25,7 @@ const MESSAGES: TestMessage[] = [
   {from: 'Hafsa', achievement: {type: 'streak', value: 3}, ageMin: 4400, isRead: true},
   {from: 'Bilal', achievement: {type: 'lessons', value: 10}, ageMin: 1700, isRead: true},
   {from: 'Yusuf', prayer: 'fajr', ageMin: 530, isRead: true},
-  {from: 'Yusuf', achievement: {type: 'weekPrayers', value: 35}, ageMin: 320, isRead: true},
+  {from: 'Yusuf', achievement: {type: 'onTimeRate', value: 100}, ageMin: 320, isRead: true},
   {from: 'Maryam', achievement: {type: 'streak', value: 40}, ageMin: 130},
   {from: MEMBER_NAME, to: 'Yusuf', prayer: 'asr', ageMin: 17},
   {from: 'Maryam', prayer: 'asr', ageMin: 4},

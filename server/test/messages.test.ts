@@ -5,14 +5,7 @@ import {DAY_MS} from '../src/domain/time.js';
 import {createAppWithFriends} from './support/app.js';
 import {assertError} from './support/client.js';
 
-const ACHIEVEMENT_TYPES = [
-  'streak',
-  'weekPrayers',
-  'monthPrayers',
-  'onTimeRate',
-  'lessons',
-  'ramadanChallenges',
-];
+const ACHIEVEMENT_TYPES = ['streak', 'onTimeRate', 'lessons', 'ramadanChallenges'];
 
 async function createAppAtAchievementLimit(context: TestContext) {
   const testApp = await createAppWithFriends(context);

@@ -1,14 +1,7 @@
 import {z} from 'zod';
 
 export const achievementSchema = z.object({
-  type: z.enum([
-    'streak',
-    'weekPrayers',
-    'monthPrayers',
-    'onTimeRate',
-    'lessons',
-    'ramadanChallenges',
-  ]),
+  type: z.enum(['streak', 'onTimeRate', 'lessons', 'ramadanChallenges']),
   /** Days for `streak`, percent for `onTimeRate`, and otherwise a count. */
   value: z.int(),
 });

@@ -13,16 +13,13 @@ export type Prayer = Static<typeof Prayer>;
 
 const MessageKind = Type.Enum(['nudge', 'achievement'], {$id: 'MessageKind', type: 'string'});
 
-const AchievementType = Type.Enum(
-  ['streak', 'weekPrayers', 'monthPrayers', 'onTimeRate', 'lessons', 'ramadanChallenges'],
-  {
-    $id: 'AchievementType',
-    type: 'string',
-    description:
-      'Sets the unit of `value`: days (streak), prayers in 7 days (weekPrayers), prayers in ' +
-      '30 days (monthPrayers), percent (onTimeRate), or a count (lessons, ramadanChallenges).',
-  },
-);
+const AchievementType = Type.Enum(['streak', 'onTimeRate', 'lessons', 'ramadanChallenges'], {
+  $id: 'AchievementType',
+  type: 'string',
+  description:
+    'Sets the unit of `value`: days (streak), percent (onTimeRate), ' +
+    'or a count (lessons, ramadanChallenges).',
+});
 
 export const Achievement = Type.Object(
   {type: createReference(AchievementType), value: Type.Integer({minimum: 0, maximum: 100_000})},

@@ -1,5 +1,9 @@
-import {toIsoMonth} from '../calendarDate';
-import {listSessions, type TasbihHistory, type TasbihSession} from '../tasbih/history';
+import {
+  getSessionMonth,
+  listSessions,
+  type TasbihHistory,
+  type TasbihSession,
+} from '../tasbih/history';
 import {listNewEntries} from './mergeById';
 
 /** Merges by id. A month that gains no session keeps its reference, so it is not rewritten. */
@@ -7,7 +11,7 @@ export function mergeSessions(local: TasbihHistory, imported: TasbihSession[]): 
   const newSessions = listNewEntries(listSessions(local), imported);
   const changedMonths: TasbihHistory = {};
   for (const session of newSessions) {
-    const month = toIsoMonth(new Date(session.savedAt).toISOString());
+    const month = getSessionMonth(session);
     const monthSessions = changedMonths[month] ?? [...(local[month] ?? [])];
     monthSessions.push(session);
     changedMonths[month] = monthSessions;

@@ -22,7 +22,7 @@ export type TasbihSession = z.infer<typeof tasbihSessionSchema>;
 export type TasbihHistory = z.infer<typeof tasbihHistorySchema>;
 export type TasbihTotals = Record<'today' | 'lastSevenDays' | 'allTime', number>;
 
-function getSessionMonth(session: TasbihSession): IsoMonth {
+export function getSessionMonth(session: TasbihSession): IsoMonth {
   return toIsoMonth(new Date(session.savedAt).toISOString());
 }
 

@@ -14,7 +14,7 @@ export const backup = {
     sheetTitle: 'نسختك الاحتياطية',
     exportDate: 'أُنشئت في {{date}}',
     confirm: 'استعادة',
-    retry: 'المحاولة مجددًا',
+    retry: 'إعادة المحاولة',
     imported: 'استُعيدت نسختك الاحتياطية',
     unchanged: 'لا جديد في هذه النسخة',
     failureTitle: 'لم تُستعد النسخة بعد',

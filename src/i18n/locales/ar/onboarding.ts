@@ -5,7 +5,7 @@ export const onboarding = {
     features: {
       times: 'مواقيت الصلاة والأذان، ولو دون اتصال',
       habit: 'عادة تنمو، صلاةً بعد صلاة',
-      privacy: 'بلا إعلانات ولا تسجيل ولا تتبّع',
+      privacy: 'بلا إعلانات ولا تسجيل دخول ولا تتبّع',
     },
     begin: 'لنبدأ',
   },
@@ -26,7 +26,7 @@ export const onboarding = {
   notifications: {
     title: 'ليصلك النداء في وقته',
     message: 'عند السماح بالإشعارات ينبّهك أوّاب لكل صلاة، ولو كان مغلقًا.',
-    sample: 'حان وقت {{prayer}}',
+    sample: 'حان وقت صلاة {{prayer}}',
     allow: 'السماح بالإشعارات',
     skip: 'ليس الآن',
   },

@@ -1,6 +1,6 @@
 export const settings = {
   title: 'الإعدادات',
-  location: {sources: {gps: 'يتحدّث تلقائيًا عند السفر', manual: 'ثابت إلى حين تغييره'}},
+  location: {sources: {gps: 'يُحدَّث تلقائيًا عند السفر', manual: 'ثابت إلى حين تغييره'}},
   prayerTimes: 'مواقيت الصلاة',
   twilightSummary: 'اليوم: الفجر {{fajr}} · العشاء {{isha}}',
   method: {

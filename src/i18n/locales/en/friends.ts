@@ -145,10 +145,6 @@ export const friends = {
   achievements: {
     streak_one: 'Completed a full day',
     streak_other: 'Reached {{count}} days in a row',
-    weekPrayers_one: '{{count}} prayer in a week',
-    weekPrayers_other: '{{count}} prayers in a week',
-    monthPrayers_one: '{{count}} prayer in 30 days',
-    monthPrayers_other: '{{count}} prayers in 30 days',
     onTimeRate: '{{count}}% of prayers on time',
     lessons_one: 'Finished {{count}} lesson',
     lessons_other: 'Finished {{count}} lessons',
