@@ -31,8 +31,8 @@ function truncatePauses(pauses: TrackingPause[], latestEnd: PrayerSlot): Trackin
 }
 
 /**
- * Merges by id. Except in a device transfer, an imported pause ends with the export and before
- * today, so it never excuses or mutes a current prayer.
+ * Merges by id. Except in a device transfer, an imported pause ends with the export, so it
+ * never excuses or mutes a later prayer.
  */
 export function mergePauses(
   local: TrackingPause[],
@@ -42,9 +42,7 @@ export function mergePauses(
   if (isDeviceTransfer(exportSlot, target)) {
     return mergeById(local, pauses);
   }
-  const todayStart: PrayerSlot = {date: target.currentSlot.date, prayer: 'fajr'};
-  const latestEnd = getEarlierSlot(getNextSlot(exportSlot), todayStart);
-  return mergeById(local, truncatePauses(pauses, latestEnd));
+  return mergeById(local, truncatePauses(pauses, getNextSlot(exportSlot)));
 }
 
 /** Missed prayers are derived from the start, so the later one would erase those before it. */

@@ -30,7 +30,7 @@ describe('restoring', () => {
     await pickFile(services);
 
     expect(screen.getByText('31 December 2026 to 1 January 2027')).toBeOnTheScreen();
-    expect(screen.getByText(/That pause won’t cover today/)).toBeOnTheScreen();
+    expect(screen.getByText(/That pause ends when the backup was made/)).toBeOnTheScreen();
     expect(stores.prayerLogs.getState().logsByMonth).toEqual({});
   });
 

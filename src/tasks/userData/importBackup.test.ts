@@ -31,7 +31,7 @@ test('a phone in use keeps its settings and alerts', async () => {
 });
 
 test('an open pause in the backup does not pause a phone in use', async () => {
-  const context = await createTestContext(PHONE_IN_USE);
+  const context = await createTestContext({...PHONE_IN_USE, now: '2027-01-09T20:00:00Z'});
   await importBackup(context, fixture);
   const {pauses, currentSlot} = getTrackerHistory(context);
 

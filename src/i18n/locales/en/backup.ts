@@ -40,7 +40,7 @@ export const backup = {
     gps: 'Your settings and alerts come back too. Allow location next, so that times follow you beyond {{city}}.',
     pauseContinues: 'Tracking is paused in this backup, and stays paused until you resume it.',
     pauseEnds:
-      'Tracking was paused in this backup. That pause won’t cover today; you can pause again in Tracker.',
+      'Tracking was paused in this backup. That pause ends when the backup was made; you can pause again in Tracker.',
   },
   refusals: {
     foreign: {
