@@ -2,6 +2,7 @@ import {subSeconds} from 'date-fns/subSeconds';
 import {LONDON} from '../../dev/scenarios/locations';
 import {createTestCalendar} from '../../dev/testing/testCalendar';
 import {findRamadanFast, getIslamicDay} from './islamicDay';
+import {mapPrayers} from './prayer';
 
 const calendar = createTestCalendar();
 const eveTimes = calendar.getTimes('2027-02-07');
@@ -23,6 +24,11 @@ describe('getIslamicDay', () => {
 
   test('is day from Fajr', () => {
     expect(getIslamicDay(calendar, firstDayTimes.fajr).isNight).toBe(false);
+  });
+
+  test('is day from the calculated Fajr when Fajr is adjusted later', () => {
+    const adjustedCalendar = createTestCalendar(LONDON, {adjustmentsMin: mapPrayers(() => 15)});
+    expect(getIslamicDay(adjustedCalendar, firstDayTimes.fajr).isNight).toBe(false);
   });
 });
 

@@ -8,7 +8,7 @@ export interface IslamicDay {
   /** The civil date of its daytime. */
   date: IsoDate;
   hijriDate: HijriDate;
-  /** True from Maghrib until Fajr. */
+  /** True from Maghrib until the end of Suhoor, which precedes a Fajr that was adjusted later. */
   isNight: boolean;
 }
 
@@ -24,7 +24,7 @@ export function getIslamicDay(calendar: PrayerCalendar, now: Date): IslamicDay {
   return {
     date,
     hijriDate: convertToHijriDate(date, calendar.hijriOffset),
-    isNight: now < calendar.getTimes(date).fajr,
+    isNight: now < calendar.getTimes(date).suhoorEnd,
   };
 }
 

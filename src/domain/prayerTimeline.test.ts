@@ -1,9 +1,9 @@
 import {subSeconds} from 'date-fns/subSeconds';
 import {createTestCalendar} from '../../dev/testing/testCalendar';
-import {getCurrentSlot} from './prayerTimeline';
+import {getCurrentSlot, getSlotEnd} from './prayerTimeline';
 
 const calendar = createTestCalendar();
-const {fajr, asr} = calendar.getTimes('2027-01-01');
+const {fajr, sunrise, asr} = calendar.getTimes('2027-01-01');
 
 test('a prayer is current from its start', () => {
   expect(getCurrentSlot(calendar, asr)).toEqual({date: '2027-01-01', prayer: 'asr'});
@@ -25,4 +25,12 @@ test("the previous date's Isha is current until Fajr", () => {
 
 test('a new tracking day starts at Fajr', () => {
   expect(getCurrentSlot(calendar, fajr)).toEqual({date: '2027-01-01', prayer: 'fajr'});
+});
+
+test('Fajr ends at sunrise', () => {
+  expect(getSlotEnd(calendar, {date: '2027-01-01', prayer: 'fajr'})).toEqual(sunrise);
+});
+
+test("Isha ends at the next date's Fajr", () => {
+  expect(getSlotEnd(calendar, {date: '2026-12-31', prayer: 'isha'})).toEqual(fajr);
 });

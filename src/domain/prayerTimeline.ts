@@ -1,10 +1,17 @@
 import {shiftDate, type IsoDate} from './calendarDate';
 import {PRAYERS, type TimeName} from './prayer';
 import type {PrayerCalendar} from './prayerCalendar';
-import type {PrayerSlot} from './prayerSlot';
+import {getNextSlot, type PrayerSlot} from './prayerSlot';
 
 export function getSlotStart(calendar: PrayerCalendar, {date, prayer}: PrayerSlot): Date {
   return calendar.getTimes(date)[prayer];
+}
+
+/** A prayer's time ends when the next one starts, except that Fajr's ends at sunrise. */
+export function getSlotEnd(calendar: PrayerCalendar, slot: PrayerSlot): Date {
+  return slot.prayer === 'fajr'
+    ? calendar.getTimes(slot.date).sunrise
+    : getSlotStart(calendar, getNextSlot(slot));
 }
 
 /** Returns the latest date whose `timeName` is at or before `now`. */

@@ -1,16 +1,24 @@
+import {LONDON} from '../../../dev/scenarios/locations';
 import {createTestCalendar} from '../../../dev/testing/testCalendar';
 import {toIsoMonth} from '../calendarDate';
-import {PRAYERS} from '../prayer';
+import {mapPrayers, PRAYERS} from '../prayer';
 import {getCurrentSlot} from '../prayerTimeline';
 import {GREETING_VARIANTS, selectGreeting} from './greeting';
 
-const calendar = createTestCalendar();
+const LONDON_CALENDAR = createTestCalendar();
 const SATURDAY_ASR = '2027-01-09T15:00:00Z';
 
 /** `logs` maps a date to its logged prayers, all of which get `status`. */
 function selectGreetingAt(
   instant,
-  {logs = {}, status = 'onTime', pauses = [], startDate = '2026-12-01'} = {},
+  {
+    logs = {},
+    status = 'onTime',
+    pauses = [],
+    startDate = '2026-12-01',
+    startPrayer = 'fajr',
+    calendar = LONDON_CALENDAR,
+  } = {},
 ) {
   const now = new Date(instant);
   const logsByMonth = {};
@@ -19,7 +27,7 @@ function selectGreetingAt(
       prayers.map(prayer => [prayer, {status}]),
     );
   }
-  const trackingStart = {date: startDate, prayer: 'fajr'};
+  const trackingStart = {date: startDate, prayer: startPrayer};
   return selectGreeting(
     calendar,
     {logsByMonth, pauses, trackingStart, currentSlot: getCurrentSlot(calendar, now)},
@@ -105,7 +113,26 @@ test('the lantern stays full between midnight and Fajr', () => {
 });
 
 test('three consecutive prayers use every variant', () => {
-  const {dhuhr, asr, maghrib} = calendar.getTimes('2027-01-09');
+  const {dhuhr, asr, maghrib} = LONDON_CALENDAR.getTimes('2027-01-09');
   const variants = [dhuhr, asr, maghrib].map(instant => selectGreetingAt(instant).variant);
   expect(new Set(variants)).toEqual(new Set(GREETING_VARIANTS));
+});
+
+test.each([
+  ['dhuhr', 'afterMiss'],
+  ['asr', 'prayerDue'],
+])('with tracking from %s, an unlogged Dhuhr selects %s', (startPrayer, expectedKind) => {
+  const options = {startDate: '2027-01-09', startPrayer, logs: {'2027-01-09': ['fajr']}};
+  expect(selectGreetingAt(SATURDAY_ASR, options).kind).toBe(expectedKind);
+});
+
+test.each([
+  ['ramadanDay', ['isha']],
+  ['allFive', PRAYERS],
+])('selects %s between the end of Suhoor and a later, adjusted Fajr', (expectedKind, prayers) => {
+  const calendar = createTestCalendar(LONDON, {adjustmentsMin: mapPrayers(() => 15)});
+  const {suhoorEnd} = calendar.getTimes('2027-02-09');
+  expect(selectGreetingAt(suhoorEnd, {calendar, logs: {'2027-02-08': prayers}}).kind).toBe(
+    expectedKind,
+  );
 });

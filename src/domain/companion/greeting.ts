@@ -5,7 +5,8 @@ import {RAMADAN_MONTH} from '../hijri';
 import {getIslamicDay, type IslamicDay} from '../islamicDay';
 import {PRAYERS} from '../prayer';
 import type {PrayerCalendar} from '../prayerCalendar';
-import {getNextSlot, type PrayerSlot} from '../prayerSlot';
+import {compareSlots, getNextSlot, type PrayerSlot} from '../prayerSlot';
+import {getSlotEnd} from '../prayerTimeline';
 import {
   getPrayerStatus,
   isPrayed,
@@ -45,22 +46,22 @@ function isAfterMiss(history: TrackerHistory): boolean {
   const [previousStatus, currentStatus] = statuses.slice(
     PRAYERS.length + PRAYERS.indexOf(prayer) - 1,
   );
-  return (
-    currentStatus === 'missed' ||
-    (currentStatus === 'due' && (previousStatus === 'missed' || previousStatus === 'due'))
-  );
+  const isPreviousTracked = compareSlots(history.currentSlot, history.trackingStart) > 0;
+  const isPreviousUnprayed =
+    previousStatus === 'missed' || (previousStatus === 'due' && isPreviousTracked);
+  return currentStatus === 'missed' || (currentStatus === 'due' && isPreviousUnprayed);
 }
 
 function findProgressKind(
   history: TrackerHistory,
   prayedCount: number,
-  {hijriDate}: IslamicDay,
+  {hijriDate, isNight}: IslamicDay,
 ): ProgressKind | undefined {
   if (isTrackingPaused(history)) {
     return 'pause';
   }
   if (prayedCount === PRAYERS.length) {
-    return hijriDate.month === RAMADAN_MONTH ? 'allFiveInRamadan' : 'allFive';
+    return isNight && hijriDate.month === RAMADAN_MONTH ? 'allFiveInRamadan' : 'allFive';
   }
   if (prayedCount === 0 && history.currentSlot.date <= history.trackingStart.date) {
     return 'firstDay';
@@ -93,9 +94,8 @@ export function selectGreeting(
   const islamicDay = getIslamicDay(calendar, now);
   const prayedCount = listDayStatuses(history, currentSlot.date).filter(isPrayed).length;
   // Fajr stays the current prayer until Dhuhr, but its time ends at sunrise.
-  const hasFajrEnded =
-    currentSlot.prayer === 'fajr' && now >= calendar.getTimes(currentSlot.date).sunrise;
-  const isPrayerDue = !hasFajrEnded && getPrayerStatus(history, currentSlot) === 'due';
+  const isPrayerDue =
+    now < getSlotEnd(calendar, currentSlot) && getPrayerStatus(history, currentSlot) === 'due';
   const variantIndex =
     toEpochDay(currentSlot.date) * PRAYERS.length + PRAYERS.indexOf(currentSlot.prayer);
   return {
