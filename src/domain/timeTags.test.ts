@@ -1,4 +1,4 @@
-import {LONDON} from '../../dev/scenarios/locations';
+import {LONDON, OSLO} from '../../dev/scenarios/locations';
 import {createTestCalendar} from '../../dev/testing/testCalendar';
 import {getDayPeriod, listDisplayedTimes} from './dayPeriod';
 import {findRamadanFast} from './islamicDay';
@@ -41,4 +41,15 @@ test('does not tag a Fajr that was adjusted past the end of Suhoor', () => {
   const adjustmentsMin = {...DEFAULT_CALCULATION_SETTINGS.adjustmentsMin, fajr: 15};
   const tags = listTags('2027-02-16T04:00:00Z', createTestCalendar(LONDON, {adjustmentsMin}));
   expect(tags).not.toContainEqual(['fajr', 'suhoorEnd']);
+});
+
+test('tags Maghrib and Isha alike while Isha has yet to start after midnight', () => {
+  expect(listTags('2027-06-22T00:05:00+02:00', createTestCalendar(OSLO))).toEqual([
+    ['maghrib', 'tonight'],
+    ['isha', 'tonight'],
+  ]);
+});
+
+test("tags a started Isha as last night's after midnight", () => {
+  expect(listTags('2027-01-10T00:30:00Z')).toEqual([['isha', 'lastNight']]);
 });

@@ -23,7 +23,7 @@ export function findTimeTag(
   {civilDate, hijriOffset, period, fast}: TagContext,
 ): TimeTag | null {
   if (time.date < civilDate) {
-    return time.instant > period.start.instant ? 'tonight' : 'lastNight';
+    return period.start.name === 'isha' ? 'lastNight' : 'tonight';
   }
   // A Fajr that "Match my mosque" moved later is not the end of Suhoor.
   if (
