@@ -1,6 +1,9 @@
+import {createTestCalendar} from '../../../dev/testing/testCalendar';
 import {isCurrentNudge, listNudgeSlots, shouldNotifyOfNudge} from './nudge';
 
+const calendar = createTestCalendar();
 const date = '2027-01-09';
+const now = new Date('2027-01-09T15:00:00Z');
 const ASR = {date, prayer: 'asr'};
 const HISTORY = {
   logsByMonth: {},
@@ -23,7 +26,7 @@ describe.each([
   const history = {...HISTORY, ...changes};
 
   test(`raises ${isNotified ? 'a' : 'no'} notification`, () => {
-    expect(shouldNotifyOfNudge(slot, history)).toBe(isNotified);
+    expect(shouldNotifyOfNudge(slot, {calendar, history, now})).toBe(isNotified);
   });
 
   test(`${offersPrayed ? 'offers' : 'does not offer'} "Prayed"`, () => {
@@ -36,4 +39,13 @@ test.each([
   ['isha', '2027-01-10'],
 ])('during %s, a Fajr nudge is dated %s', (prayer, expectedDate) => {
   expect(listNudgeSlots({date, prayer})[0]).toEqual({date: expectedDate, prayer: 'fajr'});
+});
+
+test.each([
+  ['a notification before sunrise', '2027-01-09T08:00:00Z', true],
+  ['no notification after sunrise', '2027-01-09T08:10:00Z', false],
+])('a nudge for Fajr raises %s', (_name, instant, expected) => {
+  const slot = {date, prayer: 'fajr'};
+  const history = {...HISTORY, currentSlot: slot};
+  expect(shouldNotifyOfNudge(slot, {calendar, history, now: new Date(instant)})).toBe(expected);
 });

@@ -1,10 +1,18 @@
 import {PRAYERS} from '../prayer';
+import type {PrayerCalendar} from '../prayerCalendar';
 import {compareSlots, getNextSlot, type PrayerSlot} from '../prayerSlot';
+import {getSlotEnd} from '../prayerTimeline';
 import {getDayLogs} from '../tracker/prayerLog';
 import {getPrayerStatus, type TrackerHistory} from '../tracker/prayerStatus';
 import {findPause} from '../tracker/trackingPause';
 import type {Friend} from './friend';
 import type {Message} from './message';
+
+interface RecipientState {
+  calendar: PrayerCalendar;
+  history: TrackerHistory;
+  now: Date;
+}
 
 /** Returns the five prayers that a nudge can name. During Isha, Fajr is the coming one. */
 export function listNudgeSlots(currentSlot: PrayerSlot): PrayerSlot[] {
@@ -35,8 +43,11 @@ export function isCurrentNudge(message: Message, history: TrackerHistory): boole
   );
 }
 
-export function shouldNotifyOfNudge(slot: PrayerSlot, history: TrackerHistory): boolean {
-  const isPast = compareSlots(slot, history.currentSlot) < 0;
+export function shouldNotifyOfNudge(
+  slot: PrayerSlot,
+  {calendar, history, now}: RecipientState,
+): boolean {
+  const isPast = now >= getSlotEnd(calendar, slot);
   const isLogged = getDayLogs(history.logsByMonth, slot.date)[slot.prayer] !== undefined;
   const isMuted = findPause(history.pauses, slot)?.mutesAlerts ?? false;
   return !isPast && !isLogged && !isMuted;

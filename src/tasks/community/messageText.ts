@@ -1,7 +1,9 @@
 import type {Achievement} from '../../domain/achievement';
 import {isolateText} from '../../domain/community/displayName';
 import type {Message} from '../../domain/community/message';
+import type {PrayerCalendar} from '../../domain/prayerCalendar';
 import type {PrayerSlot} from '../../domain/prayerSlot';
+import {getSlotStart} from '../../domain/prayerTimeline';
 import {createLocale, type Locale} from '../../i18n/locale';
 
 /** A message's `body` is always English, so the sender's language stays on the phone. */
@@ -20,6 +22,18 @@ export function formatReceivedAchievement(
 
 export function formatNudge({t, formatTimeName}: Locale, {prayer, date}: PrayerSlot): string {
   return t('friends.nudge.text', {prayer: formatTimeName(prayer, date)});
+}
+
+/** For a `slot` that has not started at the recipient's location, where "Time for" would be false. */
+export function formatEarlyNudge(
+  {t, formatTime, formatTimeName}: Locale,
+  slot: PrayerSlot,
+  calendar: PrayerCalendar,
+): string {
+  return t('alerts.sheet.subtitle', {
+    prayer: formatTimeName(slot.prayer, slot.date),
+    time: formatTime(getSlotStart(calendar, slot), calendar),
+  });
 }
 
 export function formatNudgeTitle(

@@ -1,21 +1,30 @@
+import {isolateText} from '../../domain/community/displayName';
 import type {Message} from '../../domain/community/message';
 import {findNudgeSlot, shouldNotifyOfNudge} from '../../domain/community/nudge';
+import {getSlotStart} from '../../domain/prayerTimeline';
 import {showFriendNotification} from '../alerts/showFriendNotification';
 import type {AppContext} from '../appContext';
 import {getTrackerHistory} from '../tracker/getTrackerHistory';
-import {formatNudgeTitle} from './messageText';
+import {formatEarlyNudge, formatNudgeTitle} from './messageText';
 
 async function notifyOfNudge(context: AppContext, message: Message): Promise<void> {
   const slot = findNudgeSlot(message);
   const history = getTrackerHistory(context);
-  if (slot && history && shouldNotifyOfNudge(slot, history)) {
-    const locale = context.stores.locale.getState();
-    await showFriendNotification(context, {
-      id: message.id,
-      title: formatNudgeTitle(locale, message.fromDisplayName, slot),
-      body: locale.t('friends.nudge.notificationBody'),
-    });
+  const calendar = context.stores.prayerCalendar.getState();
+  const now = context.services.clock.getNow();
+  if (!slot || !history || !calendar || !shouldNotifyOfNudge(slot, {calendar, history, now})) {
+    return;
   }
+  const locale = context.stores.locale.getState();
+  const title =
+    now < getSlotStart(calendar, slot)
+      ? `${isolateText(message.fromDisplayName)}: ${formatEarlyNudge(locale, slot, calendar)}`
+      : formatNudgeTitle(locale, message.fromDisplayName, slot);
+  await showFriendNotification(context, {
+    id: message.id,
+    title,
+    body: locale.t('friends.nudge.notificationBody'),
+  });
 }
 
 /** Raises a notification for each unread nudge in `messages` that `knownMessages` lacks. */

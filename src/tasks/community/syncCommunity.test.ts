@@ -48,6 +48,14 @@ describe('notifications', () => {
     );
   });
 
+  test("a nudge for a prayer that has not started gives the recipient's start time", async () => {
+    sendTestMessage(services, {from: 'Bilal', prayer: 'maghrib'});
+    await syncCommunity(context);
+    expect(showFriendNotification.mock.lastCall[1].title).toBe(
+      '\u2068Bilal\u2069: Maghrib begins at 16:12',
+    );
+  });
+
   test.each([
     ['a nudge for a past prayer', {prayer: 'dhuhr'}],
     ['an achievement', {achievement: {type: 'streak', value: 3}}],
