@@ -40,3 +40,12 @@ test.each([
 test('an early alert for a later, adjusted Fajr says that Suhoor has ended', async () => {
   expect((await getNotification('2027-02-16', 'fajr', -10, 20)).body).toMatch(/^Suhoor ended at/);
 });
+
+test.each([
+  ['Europe/Lisbon', 'Time for Maghrib'],
+  ['Asia/Jakarta', 'Time for Maghrib · London'],
+])('on a device set to %s, an alert for London reads "%s"', async (timeZone, expectedTitle) => {
+  const context = await createTestContext({timeZone, seed: seedNewUser});
+  await syncNotifications(context);
+  expect(context.services.notificationScheduler.listPending()[0].title).toBe(expectedTitle);
+});

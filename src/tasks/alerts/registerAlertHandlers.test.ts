@@ -41,6 +41,13 @@ test('deliveries keep the alerts going for weeks without a renewal notice', asyn
   expect(scheduler.listDelivered().filter(({prayedAction}) => prayedAction)).toHaveLength(71);
 });
 
+test('a delivery renews the widget snapshot', async () => {
+  services.clock.setNow('2027-01-12T12:30:00Z');
+  await scheduler.deliverDue();
+  const [firstEntry] = services.widgetPublisher.getSnapshot().entries;
+  expect(firstEntry.startsAtMs).toBe(Date.parse('2027-01-12'));
+});
+
 describe('Prayed', () => {
   test('stores an on-time log', async () => {
     await pressPrayedAt('2027-01-09T16:30:00Z');

@@ -2,6 +2,7 @@ import type {NotificationEvent} from '../../services/notificationScheduler';
 import {loadEssentialStores} from '../../store/loading';
 import type {AppContext} from '../appContext';
 import {reportFailure} from '../reportFailure';
+import {syncWidgets} from '../widgets/syncWidgets';
 import {handlePrayedAction} from './handlePrayedAction';
 import {refreshNotifications} from './syncNotifications';
 
@@ -12,6 +13,7 @@ async function handleEvent(context: AppContext, event: NotificationEvent): Promi
       reportFailure(context, error),
     );
   }
+  await syncWidgets(context).catch((error: unknown) => reportFailure(context, error));
   // iOS reports no background delivery, so "Prayed" is its only chance to extend the schedule.
   await refreshNotifications(context);
 }

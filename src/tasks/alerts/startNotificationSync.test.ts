@@ -32,7 +32,7 @@ test('follows a change of alert settings', async () => {
 
 test('follows a change of location', async () => {
   context.stores.settings.changeSettings({location: JAKARTA});
-  expect((await waitForPending())[0].title).toBe('Time for Fajr');
+  expect((await waitForPending())[0].title).toBe('Time for Fajr · Jakarta');
 });
 
 test('follows a change of language', async () => {

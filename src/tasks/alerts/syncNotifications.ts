@@ -14,13 +14,14 @@ async function scheduleAlerts(context: AppContext): Promise<void> {
   const {exactAlarms} = await refreshAlertPermissions(context);
   const availableSounds = await services.soundPlayer.listSounds();
   const calendar = stores.prayerCalendar.getState();
+  const {location} = stores.settings.getData();
   const {status, data: settings} = stores.alertSettings.getState();
-  if (!calendar || status !== 'ready') {
+  if (!calendar || !location || status !== 'ready') {
     return;
   }
   const {pauses} = stores.tracking.getData();
   const plan = planAlerts({calendar, settings, pauses, availableSounds}, services.clock.getNow());
-  await applyPlan(context, plan, {calendar, isExact: exactAlarms !== 'denied'});
+  await applyPlan(context, plan, {calendar, location, isExact: exactAlarms !== 'denied'});
 }
 
 async function runSync(context: AppContext): Promise<void> {
