@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {LONDON, OSLO} from '../../../dev/scenarios/locations';
+import {LONDON, OSLO, TROMSO} from '../../../dev/scenarios/locations';
 import {createTestCalendar} from '../../../dev/testing/testCalendar';
 import {mapPrayers} from '../prayer';
 import {DEFAULT_ALERT_SETTINGS} from './alertSettings';
@@ -102,6 +102,27 @@ test.each([
 ])('an offset of %i minutes puts the Maghrib alert at %s', (offsetMin, time) => {
   const plan = buildPlan(NOW, {prayers: {maghrib: {mode: 'adhan', offsetMin}}});
   expect(findAlert(plan, 'maghrib').triggerMs).toBe(Date.parse(`2027-01-09T${time}:00Z`));
+});
+
+describe('with Fajr at 01:04 and sunrise at 01:25', () => {
+  const calendar = createTestCalendar(TROMSO);
+
+  test.each([
+    [20, '01:24'],
+    [21, '01:04'],
+  ])('an offset of %i minutes puts the alert at %s', (offsetMin, time) => {
+    const prayers = {fajr: {mode: 'adhan', offsetMin}};
+    const plan = buildPlan('2027-07-27T00:00:00+02:00', {calendar, prayers});
+    expect(findAlert(plan, 'fajr').triggerMs).toBe(Date.parse(`2027-07-27T${time}:00+02:00`));
+  });
+
+  test.each([
+    ['01:24', '2027-07-27'],
+    ['01:25', '2027-07-28'],
+  ])('a due alert is dropped at sunrise: at %s the first is that of %s', (time, date) => {
+    const plan = buildPlan(`2027-07-27T${time}:00+02:00`, {calendar});
+    expect(findAlert(plan, 'fajr').slot.date).toBe(date);
+  });
 });
 
 describe('sound', () => {

@@ -4,10 +4,11 @@ import {isRamadan} from '../hijri';
 import {PRAYERS} from '../prayer';
 import type {PrayerCalendar} from '../prayerCalendar';
 import type {PrayerSlot} from '../prayerSlot';
-import {getSlotStart} from '../prayerTimeline';
+import {getSlotEnd, getSlotStart} from '../prayerTimeline';
 import type {TrackingPause} from '../tracker/trackingPause';
 import {getEffectiveMode, isMutedByPause} from './alertMode';
 import type {AlertSettings} from './alertSettings';
+import {getEffectiveOffsetMin} from './getEffectiveOffsetMin';
 import {selectAdhan, type SoundName} from './sounds';
 
 /** Android's limit of 50 triggers, less one for the test alert and one for a replacement in progress. */
@@ -49,10 +50,11 @@ function planPrayerAlert(inputs: PlanInputs, slot: PrayerSlot): PlannedAlert | n
   if (mode === 'off' || isMutedByPause(pauses, slot)) {
     return null;
   }
-  const {offsetMin} = setting;
+  const offsetMin = getEffectiveOffsetMin(calendar, slot, setting.offsetMin);
   const startMs = getSlotStart(calendar, slot).getTime();
+  const endMs = getSlotEnd(calendar, slot).getTime();
   const triggerMs = startMs + offsetMin * millisecondsInMinute;
-  const expiryMs = offsetMin < 0 ? startMs : triggerMs + MAX_DELIVERY_DELAY_MS;
+  const expiryMs = offsetMin < 0 ? startMs : Math.min(endMs, triggerMs + MAX_DELIVERY_DELAY_MS);
   const sound = mode === 'adhan' ? selectAdhan(slot.prayer, settings, availableSounds) : mode;
   return {kind: 'prayer', slot, offsetMin, sound, triggerMs, expiryMs};
 }
