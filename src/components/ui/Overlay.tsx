@@ -11,6 +11,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Animated, {FadeIn} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsScreenBlurred} from '../../hooks/useIsScreenBlurred';
 import {useLocale} from '../../hooks/useLocale';
 import {createThemedStyles, DURATION_MS, SPACING} from '../../theme';
 import {SnackbarHost} from './SnackbarHost';
@@ -32,11 +33,13 @@ const SetNestedOverlayContext = createContext<((props: OverlayProps | null) => v
  */
 export function Overlay(props: OverlayProps): ReactElement | null {
   const setNestedOverlay = useContext(SetNestedOverlayContext);
+  // A link can blur the screen. iOS would keep the modal on top; Android would never restore it.
+  const isScreenBlurred = useIsScreenBlurred();
   useLayoutEffect(() => {
     setNestedOverlay?.(props);
     return () => setNestedOverlay?.(null);
   }, [setNestedOverlay, props]);
-  return setNestedOverlay ? null : <OverlayModal {...props} />;
+  return setNestedOverlay || isScreenBlurred ? null : <OverlayModal {...props} />;
 }
 
 function OverlayModal(props: OverlayProps): ReactElement {

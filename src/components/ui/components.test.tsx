@@ -1,4 +1,6 @@
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {createNavigationContainerRef, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {AccessibilityInfo, Modal} from 'react-native';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import {createTestContext} from '../../../dev/testing/testContext';
@@ -58,6 +60,25 @@ describe('a nested overlay', () => {
     fireEvent(screen.getByText('Child'), 'requestClose');
     expect(onClose.mock.calls).toEqual([['child']]);
   });
+});
+
+test('an overlay has a modal only while its screen is focused', async () => {
+  const Stack = createNativeStackNavigator();
+  const navigation = createNavigationContainerRef();
+  await renderComponent(
+    <NavigationContainer ref={navigation}>
+      <Stack.Navigator screenOptions={{headerShown: false}}>
+        <Stack.Screen name="First">
+          {() => <Overlay alignment="center" onClose={jest.fn()} />}
+        </Stack.Screen>
+        <Stack.Screen name="Second">{() => null}</Stack.Screen>
+      </Stack.Navigator>
+    </NavigationContainer>,
+  );
+  act(() => navigation.navigate('Second'));
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0);
+  act(() => navigation.goBack());
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(1);
 });
 
 describe('Text', () => {
