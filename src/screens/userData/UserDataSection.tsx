@@ -15,7 +15,9 @@ export function UserDataSection(): ReactElement {
   const openDeletionDialog = useOpenDeletionDialog();
   const {openPicker, isPicking, overlay} = useBackupPicker();
   const [isExporting, setIsExporting] = useState(false);
-  const spinner = <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />;
+  const spinner = (
+    <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.primary} />
+  );
 
   function startExport(): void {
     if (!isExporting) {
