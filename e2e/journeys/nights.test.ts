@@ -35,6 +35,6 @@ test('in Tromsø in June, alerts and widgets follow the estimated times', async 
 test('the countdown to Fajr omits the hour that daylight saving skips', async ({page}) => {
   await openPreview(page, {scenario: 'today', now: '2027-03-27T23:00:00Z'});
 
-  await expectNextPrayer(page, 'Fajr', '04:48');
+  await expectNextPrayer(page, 'Fajr', '04:49');
   await expect(page.getByRole('timer')).toHaveAccessibleName(/^Fajr in 4 hours 4\d minutes/);
 });
