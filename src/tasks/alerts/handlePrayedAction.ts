@@ -1,7 +1,9 @@
 import {APP_LINKS} from '../../domain/appLinks';
 import type {PrayerSlot} from '../../domain/prayerSlot';
 import type {AppContext} from '../appContext';
+import {reportFailure} from '../reportFailure';
 import {logPrayer} from '../tracker/logPrayer';
+import {syncWidgets} from '../widgets/syncWidgets';
 import {buildChannel} from './notificationContent';
 
 interface PrayedAction {
@@ -34,6 +36,7 @@ export async function handlePrayedAction(context: AppContext, action: PrayedActi
   if (outcome === 'notStarted' || outcome === 'unavailable') {
     return showLogFailure(context, action, outcome);
   }
+  await syncWidgets(context).catch((error: unknown) => reportFailure(context, error));
   await persistence.flushWrites();
   return persistence.getState().hasUnsavedChanges
     ? showLogFailure(context, action, 'unsaved')

@@ -8,12 +8,8 @@ import {refreshNotifications} from './syncNotifications';
 
 async function handleEvent(context: AppContext, event: NotificationEvent): Promise<void> {
   await loadEssentialStores(context.stores);
-  if (event.type === 'prayed') {
-    await handlePrayedAction(context, event).catch((error: unknown) =>
-      reportFailure(context, error),
-    );
-  }
-  await syncWidgets(context).catch((error: unknown) => reportFailure(context, error));
+  const task = event.type === 'prayed' ? handlePrayedAction(context, event) : syncWidgets(context);
+  await task.catch((error: unknown) => reportFailure(context, error));
   // iOS reports no background delivery, so "Prayed" is its only chance to extend the schedule.
   await refreshNotifications(context);
 }
