@@ -12,12 +12,15 @@ import {
   type NotificationAndroid,
   type NotificationIOS,
 } from '@notifee/react-native';
+import {millisecondsInDay} from 'date-fns/constants';
 import {Platform} from 'react-native';
 import {prayerSlotSchema} from '../../domain/prayerSlot';
 import type {ChannelKey, LocalNotification, NotificationEvent} from '../notificationScheduler';
 
 /** Android freezes a channel's sound and importance at creation. Increment this to change either. */
 const CHANNEL_VERSION = 1;
+/** Android drops an app's new notifications while 50 are displayed, so old ones must expire. */
+const DISPLAY_TIMEOUT_MS = 2 * millisecondsInDay;
 const SMALL_ICON = 'ic_notification';
 /** Notifee launches the app only for this action ID. */
 const OPEN_ACTION_ID = 'default';
@@ -61,6 +64,7 @@ function toAndroidOptions({channel: {key}, prayedAction}: LocalNotification): No
     category: key === 'friends' ? AndroidCategory.SOCIAL : AndroidCategory.REMINDER,
     visibility: key === 'friends' ? AndroidVisibility.PRIVATE : AndroidVisibility.PUBLIC,
     showTimestamp: true,
+    timeoutAfter: DISPLAY_TIMEOUT_MS,
     pressAction: {id: OPEN_ACTION_ID},
     actions: prayedAction && [{title: prayedAction.label, pressAction: {id: PRAYED_ACTION_ID}}],
     // Android 7 has no channels and reads these options from the notification.

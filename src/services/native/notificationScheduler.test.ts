@@ -57,6 +57,10 @@ describe('scheduling', () => {
     expect((await scheduleAlert({}, false)).trigger.alarmManager).toBeUndefined();
   });
 
+  test('expires on Android two days after delivery', async () => {
+    expect((await scheduleAlert()).notification.android.timeoutAfter).toBe(48 * 3_600_000);
+  });
+
   test('posts to the versioned channel of its sound', async () => {
     const {channel, notification} = await scheduleAlert();
     expect(channel).toMatchObject({id: 'makkah-v1', sound: 'makkah'});
