@@ -33,6 +33,12 @@ export function getTrackingDate(calendar: PrayerCalendar, now: Date): IsoDate {
   return findLatestDateReaching(calendar, 'fajr', now);
 }
 
+/** Returns the prayer whose time is in progress or, between sunrise and Dhuhr, the coming Dhuhr. */
+export function getFirstUnexpiredSlot(calendar: PrayerCalendar, now: Date): PrayerSlot {
+  const slot = getCurrentSlot(calendar, now);
+  return now < getSlotEnd(calendar, slot) ? slot : getNextSlot(slot);
+}
+
 /** Returns the prayer that started most recently. */
 export function getCurrentSlot(calendar: PrayerCalendar, now: Date): PrayerSlot {
   const date = getTrackingDate(calendar, now);

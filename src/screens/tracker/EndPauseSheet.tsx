@@ -1,10 +1,13 @@
 import {useState, type ReactElement} from 'react';
 import {Button, Sheet} from '../../components/ui';
 import {compareSlots} from '../../domain/prayerSlot';
+import {getFirstUnexpiredSlot} from '../../domain/prayerTimeline';
 import {isDateEditable, listPauseBounds} from '../../domain/tracker/editWindow';
 import type {TrackingPause} from '../../domain/tracker/trackingPause';
 import {useAppContext} from '../../hooks/useAppContext';
 import {useLocale} from '../../hooks/useLocale';
+import {useNow} from '../../hooks/useNow';
+import {usePrayerCalendar} from '../../hooks/useSettings';
 import {useTrackerHistory} from '../../hooks/useTrackerHistory';
 import {removePause, savePause} from '../../tasks/tracker/pauseTracking';
 import {MuteAlertsRow} from './MuteAlertsRow';
@@ -22,8 +25,9 @@ export function EndPauseSheet({pause, onClose}: EndPauseSheetProps): ReactElemen
   const {t} = locale;
   const context = useAppContext();
   const {currentSlot} = useTrackerHistory();
+  const resumeSlot = getFirstUnexpiredSlot(usePrayerCalendar(), useNow());
   const hasStarted = compareSlots(pause.start, currentSlot) <= 0;
-  const [end, setEnd] = useState(pause.end ?? (hasStarted ? currentSlot : pause.start));
+  const [end, setEnd] = useState(pause.end ?? (hasStarted ? resumeSlot : pause.start));
   const isOpen = pause.end === null;
 
   function handleSave(): void {

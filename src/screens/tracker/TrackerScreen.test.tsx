@@ -86,6 +86,23 @@ describe('pause', () => {
     expect(screen.getByLabelText('Prayed Asr, Not logged yet')).toBeOnTheScreen();
   });
 
+  test('resuming after sunrise leaves Fajr excused', async () => {
+    const {services} = await renderApp(TRACKER_SCENARIOS['tracker-paused']);
+    await setClock(services, '2027-01-10T10:00:00Z');
+    await pressControl('button', 'Resume');
+    await pressControl('button', 'Resume tracking');
+    expect(screen.getByLabelText('Prayed Fajr, Excused')).toBeOnTheScreen();
+  });
+
+  test('a pause that ends mid-day in Ramadan brings no fasting challenge', async () => {
+    const {services} = await renderApp(TRACKER_SCENARIOS['tracker-paused']);
+    await setClock(services, '2027-02-09T13:00:00Z');
+    await pressControl('button', 'Resume');
+    await pressControl('button', 'Resume tracking');
+    expect(screen.getByText('Ramadan challenge')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Break your fast/)).toBeNull();
+  });
+
   test('removing a pause can be undone', async () => {
     const {stores} = await renderApp(TRACKER_SCENARIOS['tracker-paused']);
     const {pauses} = stores.tracking.getData();
