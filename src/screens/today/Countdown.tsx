@@ -31,12 +31,16 @@ export function Countdown({label, target}: CountdownProps): ReactElement {
   const hours = Math.floor(remainingSeconds / secondsInHour);
   const minutes = Math.floor((remainingSeconds % secondsInHour) / secondsInMinute);
   const seconds = remainingSeconds % secondsInMinute;
+  const spokenDuration =
+    remainingSeconds < secondsInMinute
+      ? t('today.underOneMinute')
+      : `${t('today.hours', {count: hours})} ${t('today.minutes', {count: minutes})}`;
 
   return (
     <View
       accessible
       role="timer"
-      aria-label={`${label} ${t('today.hours', {count: hours})} ${t('today.minutes', {count: minutes})}`}
+      aria-label={`${label} ${spokenDuration}`}
       style={styles.countdown}>
       <Text size={15} font="medium" color="onHero" maxScale={1.15}>
         {label}

@@ -5,6 +5,7 @@ import {GradientFill, Text} from '../../components/ui';
 import type {DayPeriod} from '../../domain/dayPeriod';
 import type {RamadanFast} from '../../domain/islamicDay';
 import {useLocale} from '../../hooks/useLocale';
+import {useNow} from '../../hooks/useNow';
 import {usePrayerCalendar} from '../../hooks/useSettings';
 import {RADIUS, SIZE, SPACING} from '../../theme';
 import {Countdown} from './Countdown';
@@ -30,6 +31,7 @@ interface TodayHeroProps {
 export function TodayHero({period, fast, rowCount}: TodayHeroProps): ReactElement {
   const {t, formatTime, formatTimeName} = useLocale();
   const calendar = usePrayerCalendar();
+  const civilDate = calendar.getDate(useNow());
   const insets = useSafeAreaInsets();
   const {width, height} = useWindowDimensions();
   const usedHeight =
@@ -68,7 +70,7 @@ export function TodayHero({period, fast, rowCount}: TodayHeroProps): ReactElemen
           maxScale={1.3}
           isCentered
           style={styles.fastTimes}>
-          {t('today.fastTimes', {
+          {t(fast.date > civilDate ? 'today.tomorrowFastTimes' : 'today.fastTimes', {
             suhoorEnd: formatTime(fast.suhoorEnd, calendar),
             iftar: formatTime(fast.iftar, calendar),
           })}

@@ -97,6 +97,16 @@ describe('countdown', () => {
 });
 
 describe('Ramadan', () => {
+  test("labels the next Iftar as tomorrow's once today's has begun", async () => {
+    await renderTodayAt('2027-02-08T17:03:00Z');
+    expect(screen.getByText('Tomorrow: Suhoor ends 05:33 · Iftar 17:05')).toBeOnTheScreen();
+  });
+
+  test('does not read the last minute before Iftar as 0 minutes', async () => {
+    await renderTodayAt('2027-02-08T17:02:01Z');
+    expect(screen.getByRole('timer')).toHaveAccessibleName('Iftar in less than a minute');
+  });
+
   test('counts down to the end of Suhoor from the Maghrib before the first fast', async () => {
     await renderTodayAt('2027-02-07T17:30:00Z');
     expect(screen.getByRole('timer')).toHaveAccessibleName(/^Suhoor ends in/);

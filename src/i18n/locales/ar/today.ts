@@ -5,6 +5,8 @@ export const today = {
   prayerIn: '{{prayer}} بعد',
   fastEventIn: {suhoorEnd: 'ينتهي السحور بعد', iftar: 'الإفطار بعد'},
   fastTimes: 'نهاية السحور {{suhoorEnd}} · الإفطار {{iftar}}',
+  tomorrowFastTimes: 'غدًا: نهاية السحور {{suhoorEnd}} · الإفطار {{iftar}}',
+  underOneMinute: 'أقل من دقيقة',
   hours_zero: '{{count}} ساعة',
   hours_one: 'ساعة',
   hours_two: 'ساعتين',

@@ -5,6 +5,8 @@ export const today = {
   prayerIn: '{{prayer}} in',
   fastEventIn: {suhoorEnd: 'Suhoor ends in', iftar: 'Iftar in'},
   fastTimes: 'Suhoor ends {{suhoorEnd}} · Iftar {{iftar}}',
+  tomorrowFastTimes: 'Tomorrow: Suhoor ends {{suhoorEnd}} · Iftar {{iftar}}',
+  underOneMinute: 'less than a minute',
   hours_one: '{{count}} hour',
   hours_other: '{{count}} hours',
   minutes_one: '{{count}} minute',
