@@ -4,6 +4,7 @@ import {StorageGate} from '../../components/StorageGate';
 import {Banner, Button, Divider, Sheet, Text} from '../../components/ui';
 import {isAdhanMisleadingInFast} from '../../domain/alerts/alertMode';
 import type {AlertMode, PrayerAlertSetting} from '../../domain/alerts/alertSettings';
+import {getEffectiveOffsetMin} from '../../domain/alerts/getEffectiveOffsetMin';
 import {selectAdhan} from '../../domain/alerts/sounds';
 import type {Prayer} from '../../domain/prayer';
 import type {PrayerSlot} from '../../domain/prayerSlot';
@@ -34,6 +35,7 @@ export function AlertSettingsSheet({slot, onClose}: AlertSettingsSheetProps): Re
   const {prayer, date} = slot;
   const setting = {...prayers[prayer], ...edits};
   const start = getSlotStart(calendar, slot);
+  const effectiveOffsetMin = getEffectiveOffsetMin(calendar, slot, setting.offsetMin);
 
   function saveSetting(): void {
     changeSettings({prayers: {...prayers, [prayer]: setting}});
@@ -52,8 +54,8 @@ export function AlertSettingsSheet({slot, onClose}: AlertSettingsSheetProps): Re
       <StorageGate requiredStores={[stores.alertSettings]}>
         <AlertTimeCard
           prayer={prayer}
-          setting={setting}
-          alertTime={formatTime(addMinutes(start, setting.offsetMin), calendar)}
+          setting={{...setting, offsetMin: effectiveOffsetMin}}
+          alertTime={formatTime(addMinutes(start, effectiveOffsetMin), calendar)}
         />
         {isMuted && (
           <Banner tone="info" icon="bell-sleep-outline" message={t('alerts.sheet.muted')} />
