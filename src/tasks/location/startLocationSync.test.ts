@@ -47,6 +47,17 @@ test('announces a move', async () => {
   expect(stores.snackbar.getState().snackbar.message).toBe('Prayer times updated for Jeddah');
 });
 
+test("offers a new country's method", async () => {
+  const {stores} = await startSync({position: POSITIONS.Jeddah});
+  stores.snackbar.getState().snackbar.action.onPress();
+  expect(stores.settings.getData().calculation.method).toBe('UmmAlQura');
+});
+
+test('offers no method after a move within the country', async () => {
+  const {stores} = await startSync({position: POSITIONS.Birmingham});
+  expect(stores.snackbar.getState().snackbar.action).toBeUndefined();
+});
+
 test('never prompts', async () => {
   const context = await startSync();
   await reopenAppAt(context, POSITIONS.Jeddah);

@@ -1,11 +1,31 @@
-import {findTravelUpdate} from '../../domain/location';
-import {getCityLabel} from '../../domain/savedLocation';
+import {findTravelUpdate, getCountryCode} from '../../domain/location';
+import {recommendCalculation} from '../../domain/prayerTimes';
+import {getCityLabel, type SavedLocation} from '../../domain/savedLocation';
 import type {Unsubscribe} from '../../services/subscription';
 import {subscribeToInputs} from '../../store/derivedStore';
+import type {Snackbar} from '../../store/snackbarStore';
 import type {AppContext} from '../appContext';
 import {reportFailure} from '../reportFailure';
 import {readClock} from './readClock';
 import {saveLocation} from './saveLocation';
+
+/** Offers the customary method of a new country, unless it is already in use. */
+function findMethodAction(
+  {stores: {settings, locale}}: AppContext,
+  origin: SavedLocation,
+  destination: SavedLocation,
+): Snackbar['action'] {
+  const countryCode = getCountryCode(destination);
+  const {method} = recommendCalculation(countryCode);
+  if (countryCode === getCountryCode(origin) || method === settings.getData().calculation.method) {
+    return undefined;
+  }
+  return {
+    label: locale.getState().t('location.useLocalMethod'),
+    onPress: () =>
+      settings.changeSettings({calculation: {...settings.getData().calculation, method}}),
+  };
+}
 
 /** Without a fix, as is common indoors, the saved location stays in use. */
 async function syncLocation(context: AppContext): Promise<void> {
@@ -23,7 +43,10 @@ async function syncLocation(context: AppContext): Promise<void> {
   if (update.hasMoved) {
     const {t, language} = stores.locale.getState();
     const city = getCityLabel(update.location, language);
-    stores.snackbar.showSnackbar({message: t('location.updated', {city})});
+    stores.snackbar.showSnackbar({
+      message: t('location.updated', {city}),
+      action: findMethodAction(context, location, update.location),
+    });
   }
 }
 

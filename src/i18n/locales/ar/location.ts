@@ -5,6 +5,7 @@ export const location = {
   chooseCity: 'اختيار مدينة',
   openSettings: 'فتح الإعدادات',
   save: 'حفظ الموقع',
+  useLocalMethod: 'اعتماد الطريقة المحلية',
   updated: 'حُدّثت المواقيت حسب موقعك: {{city}}',
   entryMode: 'طريقة تحديد الموقع',
   entryModes: {city: 'المدينة', coordinates: 'الإحداثيات'},

@@ -5,6 +5,7 @@ export const location = {
   chooseCity: 'Choose a city',
   openSettings: 'Open settings',
   save: 'Save location',
+  useLocalMethod: 'Use local method',
   updated: 'Prayer times updated for {{city}}',
   entryMode: 'How to set the location',
   entryModes: {city: 'City', coordinates: 'Coordinates'},
