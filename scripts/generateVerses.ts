@@ -2,7 +2,7 @@
 import {writeFileSync} from 'node:fs';
 import path from 'node:path';
 
-import type {DailyContent} from '../src/content/types';
+import type {Verse} from '../src/content/types';
 import verseReferences from './verseReferences.json';
 import {withTemporaryPackages} from './withTemporaryPackages';
 
@@ -19,10 +19,6 @@ interface VerseReference {
   reference: string;
   /** Final punctuation of each ayah's translation, which quran-json strips. */
   endings: string[];
-}
-
-interface Verse extends DailyContent {
-  surahName: {en: string; ar: string};
 }
 
 interface QuranData {

@@ -3,16 +3,37 @@ import {StyleSheet, View} from 'react-native';
 import {Badge, Button, Icon, Text} from '../../../components/ui';
 import type {Message} from '../../../domain/community/message';
 import {findNudgeSlot, isCurrentNudge} from '../../../domain/community/nudge';
+import {getSlotStart} from '../../../domain/prayerTimeline';
 import {useLocale} from '../../../hooks/useLocale';
+import {useNow} from '../../../hooks/useNow';
+import {usePrayerCalendar} from '../../../hooks/useSettings';
 import {useTrackerHistory} from '../../../hooks/useTrackerHistory';
-import {formatNudge, formatReceivedAchievement} from '../../../tasks/community/messageText';
+import {
+  formatEarlyNudge,
+  formatNudge,
+  formatReceivedAchievement,
+} from '../../../tasks/community/messageText';
 import {SPACING} from '../../../theme';
 import {PersonSummary} from '../PersonSummary';
 import {useAgeFormatter} from '../useAgeFormatter';
 import {usePrayedAction} from './usePrayedAction';
 
+function useMessageText(message: Message): string {
+  const locale = useLocale();
+  const calendar = usePrayerCalendar();
+  const now = useNow();
+  const slot = findNudgeSlot(message);
+  if (!slot) {
+    return formatReceivedAchievement(locale, message);
+  }
+  return now < getSlotStart(calendar, slot)
+    ? formatEarlyNudge(locale, slot, calendar)
+    : formatNudge(locale, slot);
+}
+
 export const MessageRow = memo(function MessageRow({message}: {message: Message}): ReactElement {
   const locale = useLocale();
+  const text = useMessageText(message);
   const formatAge = useAgeFormatter();
   const history = useTrackerHistory();
   const prayedAction = usePrayedAction(history.currentSlot);
@@ -31,7 +52,7 @@ export const MessageRow = memo(function MessageRow({message}: {message: Message}
             size={16}
           />
           <Text variant="small" style={styles.text}>
-            {slot ? formatNudge(locale, slot) : formatReceivedAchievement(locale, message)}
+            {text}
           </Text>
         </View>
         <Text variant="caption" color="textMuted">
