@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {HeroCard, IconButton, Text} from '../../components/ui';
 import {formatInviteCode} from '../../domain/community/inviteCode';
 import {useAppContext} from '../../hooks/useAppContext';
+import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import {useLocale} from '../../hooks/useLocale';
 import {reportFailure} from '../../tasks/reportFailure';
 import {SPACING} from '../../theme';
@@ -10,6 +11,7 @@ import {SPACING} from '../../theme';
 export function InviteCodeCard({inviteCode}: {inviteCode: string}): ReactElement {
   const {t} = useLocale();
   const context = useAppContext();
+  const isNarrow = useIsNarrowWindow();
 
   function copyCode(): void {
     context.services.clipboard.copyText(inviteCode);
@@ -28,7 +30,13 @@ export function InviteCodeCard({inviteCode}: {inviteCode: string}): ReactElement
         <Text variant="small" color="onHeroMuted">
           {t('friends.invite.title')}
         </Text>
-        <Text variant="title" color="onHero" direction="ltr" maxScale={1.3} style={styles.code}>
+        <Text
+          variant="title"
+          size={isNarrow ? 22 : undefined}
+          color="onHero"
+          direction="ltr"
+          maxScale={1.3}
+          style={styles.code}>
           {formatInviteCode(inviteCode, ' ')}
         </Text>
       </View>

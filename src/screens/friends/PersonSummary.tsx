@@ -1,12 +1,12 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Text} from '../../components/ui';
 import {isolateText} from '../../domain/community/displayName';
 import {useIsLargeText} from '../../hooks/useFontScale';
+import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import {SPACING} from '../../theme';
 import {Avatar} from './Avatar';
 
-const COMPACT_WINDOW_WIDTH = 360;
 const COMPACT_AVATAR_SIZE = 34;
 
 interface PersonSummaryProps {
@@ -19,7 +19,7 @@ interface PersonSummaryProps {
 
 export function PersonSummary({name, badge, children}: PersonSummaryProps): ReactElement {
   const isLargeText = useIsLargeText();
-  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
+  const isCompact = useIsNarrowWindow();
   return (
     <View style={styles.summary}>
       {!isLargeText && <Avatar name={name} size={isCompact ? COMPACT_AVATAR_SIZE : undefined} />}

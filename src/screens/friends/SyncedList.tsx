@@ -1,9 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
+import {CardRow} from '../../components/CardRow';
 import {useAppContext} from '../../hooks/useAppContext';
 import {syncCommunity} from '../../tasks/community/syncCommunity';
 import {SPACING} from '../../theme';
-import {CardRow} from './CardRow';
 import {ConnectionBanner} from './ConnectionBanner';
 import {useServerAction} from './useServerAction';
 

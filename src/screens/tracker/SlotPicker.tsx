@@ -1,7 +1,9 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {Chip, Pager, Text} from '../../components/ui';
+import {ChipScroller} from '../../components/ChipScroller';
+import {Pager, Text} from '../../components/ui';
 import {shiftDate} from '../../domain/calendarDate';
+import type {Prayer} from '../../domain/prayer';
 import type {PrayerSlot} from '../../domain/prayerSlot';
 import {useLocale} from '../../hooks/useLocale';
 import {createThemedStyles, RADIUS, SPACING} from '../../theme';
@@ -22,9 +24,9 @@ export function SlotPicker({label, options, value, onChange}: SlotPickerProps): 
     return options.filter(slot => slot.date === date);
   }
 
-  function changeDay(dayOffset: number): void {
+  function selectSlot(dayOffset: number, prayer: Prayer): void {
     const slots = listDayOptions(dayOffset);
-    onChange(slots.find(slot => slot.prayer === value.prayer) ?? slots[0] ?? value);
+    onChange(slots.find(slot => slot.prayer === prayer) ?? slots[0] ?? value);
   }
 
   return (
@@ -38,24 +40,24 @@ export function SlotPicker({label, options, value, onChange}: SlotPickerProps): 
           previous={{
             label: t('tracker.day.previous'),
             isDisabled: listDayOptions(-1).length === 0,
-            onPress: () => changeDay(-1),
+            onPress: () => selectSlot(-1, value.prayer),
           }}
           next={{
             label: t('tracker.day.next'),
             isDisabled: listDayOptions(1).length === 0,
-            onPress: () => changeDay(1),
+            onPress: () => selectSlot(1, value.prayer),
           }}
         />
-        <View role="radiogroup" aria-label={label} style={styles.prayers}>
-          {listDayOptions(0).map(slot => (
-            <Chip
-              key={slot.prayer}
-              label={formatTimeName(slot.prayer, slot.date)}
-              isSelected={slot.prayer === value.prayer}
-              onPress={() => onChange(slot)}
-            />
-          ))}
-        </View>
+        <ChipScroller
+          label={label}
+          options={listDayOptions(0).map(({prayer, date}) => ({
+            value: prayer,
+            label: formatTimeName(prayer, date),
+          }))}
+          value={value.prayer}
+          rowStyle={styles.prayers}
+          onChange={prayer => selectSlot(0, prayer)}
+        />
       </View>
     </View>
   );
@@ -69,10 +71,5 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.background,
   },
-  prayers: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: SPACING.xs,
-  },
+  prayers: {justifyContent: 'center', gap: SPACING.xs, paddingHorizontal: SPACING.xs},
 }));

@@ -1,5 +1,5 @@
 import {memo, useState, type ReactElement} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {StatusMark} from '../../components/StatusMark';
 import {Pager, Text, Touchable} from '../../components/ui';
 import {shiftDate, type IsoDate} from '../../domain/calendarDate';
@@ -8,6 +8,7 @@ import type {TrackerHistory} from '../../domain/tracker/prayerStatus';
 import {getFirstBrowsableDate} from '../../domain/tracker/editWindow';
 import {listTrackedDays, WEEK_DAY_COUNT} from '../../domain/tracker/trackedDays';
 import {useIsLargeText} from '../../hooks/useFontScale';
+import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import {useLocale} from '../../hooks/useLocale';
 import {createThemedStyles, RADIUS, SPACING} from '../../theme';
 import {areDayPropsEqual, type DayButtonProps} from './dayButtonProps';
@@ -16,8 +17,6 @@ import {appendPastYear, describeDay, formatDateRange} from './trackerFormats';
 
 const ROW_HEIGHT = 34;
 const MAX_TEXT_SCALE = 1.25;
-/** Window width below which the columns use smaller marks and one-letter weekdays. */
-const MIN_REGULAR_WIDTH = 360;
 
 interface WeekGridProps {
   history: TrackerHistory;
@@ -84,7 +83,7 @@ const DayColumn = memo(function DayColumn({
 }: DayButtonProps): ReactElement {
   const styles = useStyles();
   const locale = useLocale();
-  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const weekdayStyle = useIsLargeText() || isNarrow ? 'narrowWeekday' : 'shortWeekday';
   return (
     <Touchable

@@ -91,7 +91,7 @@ export const tracker = {
     share: 'Share your streak',
   },
   share: {
-    subtitle: 'Only what you see on the card is shared',
+    subtitle: 'Only this card is shared',
     cardType: 'Card',
     types: {streak: 'Streak', week: 'This week', month: '30 days'},
     streakCaption_one: 'day, all five prayers',

@@ -1,13 +1,14 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Button, EmptyState, StarEmblem} from '../../../components/ui';
+import {Button, EmptyState} from '../../../components/ui';
 import type {InboxPage} from '../../../domain/community/message';
 import {useAppContext} from '../../../hooks/useAppContext';
 import {useLocale} from '../../../hooks/useLocale';
 import {markMessagesRead} from '../../../tasks/community/readInbox';
 import {SPACING} from '../../../theme';
 import {ErrorBanner} from '../ErrorBanner';
+import {ListEmblem} from '../ListEmblem';
 import {SyncedList} from '../SyncedList';
 import {MessageRow} from './MessageRow';
 import {useEarlierMessages} from './useEarlierMessages';
@@ -52,7 +53,7 @@ export function InboxList({header, inbox, onShowFriends}: InboxListProps): React
       footer={earlier.hasMore ? footer : undefined}
       emptyState={
         <EmptyState
-          illustration={<StarEmblem icon="email-open-heart-outline" />}
+          illustration={<ListEmblem icon="email-open-heart-outline" />}
           title={t('friends.inbox.emptyTitle')}
           message={t('friends.inbox.emptyMessage')}
           action={{label: t('friends.inbox.emptyAction'), onPress: onShowFriends}}

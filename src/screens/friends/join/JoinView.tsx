@@ -25,7 +25,7 @@ export function JoinView(): ReactElement {
           message={t('friends.join.expired')}
         />
       ) : (
-        <JoinHero />
+        <JoinHero action="join" />
       )}
       <JoinForm />
       <DataDisclosure />

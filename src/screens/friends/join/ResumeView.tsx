@@ -1,5 +1,5 @@
 import {useState, type ReactElement} from 'react';
-import {Button, EmptyState, StarEmblem} from '../../../components/ui';
+import {Button} from '../../../components/ui';
 import {useAppContext} from '../../../hooks/useAppContext';
 import {useLocale} from '../../../hooks/useLocale';
 import {resumeProfile} from '../../../tasks/community/joinCommunity';
@@ -7,6 +7,7 @@ import {ConnectionBanner} from '../ConnectionBanner';
 import {ErrorBanner} from '../ErrorBanner';
 import {LeaveDialog} from '../profile/LeaveDialog';
 import {useServerAction} from '../useServerAction';
+import {JoinHero} from './JoinHero';
 
 export function ResumeView(): ReactElement {
   const {t} = useLocale();
@@ -16,11 +17,7 @@ export function ResumeView(): ReactElement {
   return (
     <>
       <ConnectionBanner />
-      <EmptyState
-        illustration={<StarEmblem icon="account-key-outline" />}
-        title={t('friends.resume.title')}
-        message={t('friends.resume.message')}
-      />
+      <JoinHero action="resume" />
       <ErrorBanner message={resume.errorMessage} />
       <Button label={t('friends.resume.action')} isBusy={resume.isPending} onPress={resume.start} />
       <Button

@@ -1,9 +1,10 @@
 import {useState, type ReactElement} from 'react';
-import {EmptyState, StarEmblem} from '../../../components/ui';
+import {EmptyState} from '../../../components/ui';
 import type {Friend} from '../../../domain/community/friend';
 import type {Membership} from '../../../domain/community/membership';
 import {useLocale} from '../../../hooks/useLocale';
 import {CurrentNudgeBanner} from '../inbox/CurrentNudgeBanner';
+import {ListEmblem} from '../ListEmblem';
 import {SyncedList} from '../SyncedList';
 import {FriendRow} from './FriendRow';
 import {FriendSheet} from './FriendSheet';
@@ -36,7 +37,7 @@ export function FriendList({header, membership, onAddFriend}: FriendListProps): 
         }
         emptyState={
           <EmptyState
-            illustration={<StarEmblem icon="account-heart-outline" />}
+            illustration={<ListEmblem icon="account-heart-outline" />}
             title={t('friends.list.emptyTitle')}
             message={t('friends.list.emptyMessage')}
             action={{label: t('friends.list.emptyAction'), onPress: onAddFriend}}

@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Banner, Button, Chip, Sheet} from '../../../components/ui';
+import {ChipScroller} from '../../../components/ChipScroller';
+import {Banner, Button, Sheet} from '../../../components/ui';
 import {isolateText} from '../../../domain/community/displayName';
 import type {Friend} from '../../../domain/community/friend';
 import {findNudgeTime, listNudgeSlots} from '../../../domain/community/nudge';
@@ -21,7 +22,9 @@ export function NudgeSheet({friend, onClose}: {friend: Friend; onClose: () => vo
   const context = useAppContext();
   const calendar = usePrayerCalendar();
   const currentSlot = getCurrentSlot(calendar, useNow());
-  const [selectedSlot, setSelectedSlot] = useState(currentSlot);
+  const slots = listNudgeSlots(currentSlot);
+  const [selectedPrayer, setSelectedPrayer] = useState(currentSlot.prayer);
+  const selectedSlot = slots.find(({prayer}) => prayer === selectedPrayer) ?? currentSlot;
   const name = isolateText(friend.displayName);
   const sentAt = findNudgeTime(friend, selectedSlot);
 
@@ -46,18 +49,20 @@ export function NudgeSheet({friend, onClose}: {friend: Friend; onClose: () => vo
           onPress={send.start}
         />
       }>
-      <View role="radiogroup" style={styles.prayers}>
-        {listNudgeSlots(currentSlot).map(slot => (
-          <Chip
-            key={slot.prayer}
-            label={formatTimeName(slot.prayer, slot.date)}
-            isSelected={slot.prayer === selectedSlot.prayer}
-            onPress={() => {
-              send.clearError();
-              setSelectedSlot(slot);
-            }}
-          />
-        ))}
+      <View style={styles.prayers}>
+        <ChipScroller
+          label={t('friends.nudge.subtitle')}
+          options={slots.map(({prayer, date}) => ({
+            value: prayer,
+            label: formatTimeName(prayer, date),
+          }))}
+          value={selectedSlot.prayer}
+          rowStyle={styles.prayerRow}
+          onChange={prayer => {
+            send.clearError();
+            setSelectedPrayer(prayer);
+          }}
+        />
       </View>
       <Banner
         icon={sentAt ? 'check' : 'bell-ring-outline'}
@@ -75,5 +80,6 @@ export function NudgeSheet({friend, onClose}: {friend: Friend; onClose: () => vo
 }
 
 const styles = StyleSheet.create({
-  prayers: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm},
+  prayers: {marginHorizontal: -SPACING.xl},
+  prayerRow: {justifyContent: 'space-between', gap: SPACING.xs, paddingHorizontal: SPACING.xl},
 });

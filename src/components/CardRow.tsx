@@ -1,8 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
-import {Divider} from '../../components/ui';
-import {useIsLargeText} from '../../hooks/useFontScale';
-import {createThemedStyles, RADIUS, SPACING} from '../../theme';
+import {Divider} from './ui';
+import {useIsLargeText} from '../hooks/useFontScale';
+import {createThemedStyles, RADIUS, SPACING} from '../theme';
 
 interface CardRowProps {
   isFirst: boolean;
