@@ -8,7 +8,7 @@ import {SPACING} from '../../theme';
 interface HistoryListProps<Entry> {
   tool: 'tasbih' | 'zakat';
   entries: Entry[];
-  renderEntry: (entry: Entry) => ReactElement;
+  renderEntry: (entry: Entry, index: number) => ReactElement;
   /** Shown above the entries, if there are any. */
   summary?: ReactElement;
   emptyIllustration: ReactNode;
@@ -26,9 +26,10 @@ export function HistoryList<Entry extends {id: string}>({
   return (
     <FlatList
       data={entries}
-      renderItem={({item}) => renderEntry(item)}
+      renderItem={({item, index}) => renderEntry(item, index)}
       contentContainerStyle={styles.content}
       ListHeaderComponent={entries.length > 0 ? summary : undefined}
+      ListHeaderComponentStyle={styles.summary}
       ListEmptyComponent={
         <EmptyState
           illustration={emptyIllustration}
@@ -42,5 +43,6 @@ export function HistoryList<Entry extends {id: string}>({
 }
 
 const styles = StyleSheet.create({
-  content: {flexGrow: 1, gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.xs},
+  content: {flexGrow: 1, padding: SPACING.lg, paddingTop: SPACING.xs},
+  summary: {marginBottom: SPACING.md},
 });

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Card, IconButton, Text, Touchable} from '../../components/ui';
+import {CardRow} from '../../components/CardRow';
+import {IconButton, Text, Touchable} from '../../components/ui';
 import {useFontScale} from '../../hooks/useFontScale';
 import {useLocale} from '../../hooks/useLocale';
 import {SPACING} from '../../theme';
@@ -11,7 +12,11 @@ const MIN_COPY_WIDTH = 130;
 interface HistoryRowProps {
   title: string;
   subtitle: string;
+  /** Replaces `subtitle` in the names of the row's controls. */
+  accessibleSubtitle?: string;
   value: string;
+  isFirst: boolean;
+  isLast: boolean;
   onPress?: () => void;
   onDelete: () => void;
 }
@@ -19,13 +24,16 @@ interface HistoryRowProps {
 export function HistoryRow({
   title,
   subtitle,
+  accessibleSubtitle = subtitle,
   value,
+  isFirst,
+  isLast,
   onPress,
   onDelete,
 }: HistoryRowProps): ReactElement {
   const {t} = useLocale();
   const fontScale = useFontScale();
-  const label = `${title}, ${subtitle}, ${value}`;
+  const label = `${title}, ${accessibleSubtitle}, ${value}`;
   const content = (
     <>
       <View style={[styles.copy, {flexBasis: MIN_COPY_WIDTH * fontScale}]}>
@@ -40,36 +48,47 @@ export function HistoryRow({
     </>
   );
   return (
-    <Card style={styles.card}>
-      {onPress ? (
-        <Touchable aria-label={label} onPress={onPress} style={styles.content}>
-          {content}
-        </Touchable>
-      ) : (
-        <View accessible style={styles.content}>
-          {content}
+    <View style={isLast && styles.lastRow}>
+      <CardRow isFirst={isFirst} isLast={isLast}>
+        <View style={styles.row}>
+          {onPress ? (
+            <Touchable aria-label={label} onPress={onPress} style={styles.content}>
+              {content}
+            </Touchable>
+          ) : (
+            <View accessible style={styles.content}>
+              {content}
+            </View>
+          )}
+          <IconButton
+            icon="trash-can-outline"
+            variant="muted"
+            label={t('tools.deleteEntry', {entry: label})}
+            onPress={onDelete}
+          />
         </View>
-      )}
-      <IconButton
-        icon="trash-can-outline"
-        variant="muted"
-        label={t('tools.deleteEntry', {entry: label})}
-        onPress={onDelete}
-      />
-    </Card>
+      </CardRow>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', alignItems: 'center', padding: SPACING.xs},
+  lastRow: {marginBottom: SPACING.md},
+  row: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    marginVertical: -SPACING.xs,
+    marginEnd: -SPACING.md,
+  },
   content: {
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.md,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
   },
   copy: {flexGrow: 1, flexShrink: 1},
   value: {flexShrink: 1},

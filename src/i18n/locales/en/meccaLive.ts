@@ -14,7 +14,7 @@ export const meccaLive = {
     playing: {
       badge: 'Live',
       title: 'Playing now',
-      message: 'It keeps playing when you lock your phone.',
+      message: 'It plays on with your phone locked.',
     },
     error: {
       badge: 'Not connected',
@@ -23,5 +23,5 @@ export const meccaLive = {
     },
     offline: {badge: 'Offline', title: 'You’re offline', message: 'Reconnect to listen.'},
   },
-  dataNote: 'A live stream uses a lot of data, so Wi-Fi is best for long listening.',
+  dataNote: 'Wi-Fi is best for long listening, since a live stream uses a lot of data.',
 } as const;

@@ -47,7 +47,7 @@ export const tasbih = {
     title: 'Tasbih history',
     totals: {today: 'Today', lastSevenDays: 'Last 7 days', allTime: 'All your dhikr'},
     emptyTitle: 'Nothing saved yet',
-    emptyMessage: 'Save a count and it will be kept here, with your totals.',
+    emptyMessage: 'Each count that you save is kept here, along with your totals.',
     emptyAction: 'Start counting',
   },
 } as const;

@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
-import {Chip, IconButton} from '../../../components/ui';
+import {StyleSheet, View} from 'react-native';
+import {ChipScroller} from '../../../components/ChipScroller';
+import {IconButton} from '../../../components/ui';
 import type {TasbihPhrase} from '../../../domain/tasbih/phrase';
 import {useAppContext} from '../../../hooks/useAppContext';
 import {useLocale} from '../../../hooks/useLocale';
@@ -28,28 +29,21 @@ export function PhrasePicker({phrases, activePhraseId}: PhrasePickerProps): Reac
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [draft, setDraft] = useState('');
   return (
-    <View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.content}>
-        <IconButton
-          icon="plus"
-          variant="tonal"
-          label={t('tasbih.phrases.title')}
-          onPress={() => setIsSheetOpen(true)}
-        />
-        <View role="radiogroup" aria-label={t('tasbih.phrases.label')} style={styles.chips}>
-          {phrases.map(({id, name}) => (
-            <Chip
-              key={id}
-              label={truncateLabel(name[language])}
-              isSelected={id === activePhraseId}
-              onPress={() => selectPhrase(context, id)}
-            />
-          ))}
-        </View>
-      </ScrollView>
+    <View style={styles.row}>
+      <ChipScroller
+        label={t('tasbih.phrases.label')}
+        options={phrases.map(({id, name}) => ({value: id, label: truncateLabel(name[language])}))}
+        value={activePhraseId}
+        onChange={phraseId => selectPhrase(context, phraseId)}
+        leading={
+          <IconButton
+            icon="plus"
+            variant="tonal"
+            label={t('tasbih.phrases.title')}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        }
+      />
       {isSheetOpen && (
         <PhraseSheet draft={draft} onChangeDraft={setDraft} onClose={() => setIsSheetOpen(false)} />
       )}
@@ -58,11 +52,5 @@ export function PhrasePicker({phrases, activePhraseId}: PhrasePickerProps): Reac
 }
 
 const styles = StyleSheet.create({
-  content: {
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
-  },
-  chips: {flexDirection: 'row', gap: SPACING.sm},
+  row: {paddingTop: SPACING.xs},
 });

@@ -1,30 +1,26 @@
 import type {ReactElement} from 'react';
-import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {ScriptureText} from '../../../components/ScriptureText';
 import {Text} from '../../../components/ui';
 import type {TasbihPhrase} from '../../../domain/tasbih/phrase';
-import {useFontScale} from '../../../hooks/useFontScale';
+import {useIsTallWindow} from '../../../hooks/useIsTallWindow';
 import {useLocale} from '../../../hooks/useLocale';
 import {SPACING} from '../../../theme';
 
-const MIN_FONT_SIZE = 21;
-const MAX_FONT_SIZE = 42;
-const COMPACT_MAX_FONT_SIZE = 26;
-/** Window height, divided by the font scale, below which the compact size applies. */
-const COMPACT_WINDOW_HEIGHT = 720;
-/** The longest phrase, vowel marks included, that fits one line at `MAX_FONT_SIZE`. */
+const REGULAR_FONT_SIZES = {min: 21, max: 42};
+const COMPACT_FONT_SIZES = {min: 17, max: 26};
+/** The longest phrase, vowel marks included, that fits one line at `REGULAR_FONT_SIZES.max`. */
 const FULL_SIZE_LENGTH = 26;
 
-function getFontSize(text: string, scaledHeight: number): number {
-  const maxSize = scaledHeight < COMPACT_WINDOW_HEIGHT ? COMPACT_MAX_FONT_SIZE : MAX_FONT_SIZE;
-  const singleLineSize = Math.floor((MAX_FONT_SIZE * FULL_SIZE_LENGTH) / text.length);
-  return Math.max(MIN_FONT_SIZE, Math.min(maxSize, singleLineSize));
+function getFontSize(text: string, {min, max}: {min: number; max: number}): number {
+  const singleLineSize = Math.floor((REGULAR_FONT_SIZES.max * FULL_SIZE_LENGTH) / text.length);
+  return Math.max(min, Math.min(max, singleLineSize));
 }
 
 /** Fills the space above the ring and scrolls inside it, so the ring never moves. */
 export function PhraseText({phrase}: {phrase: TasbihPhrase}): ReactElement {
   const {language} = useLocale();
-  const scaledHeight = useWindowDimensions().height / useFontScale();
+  const fontSizes = useIsTallWindow() ? REGULAR_FONT_SIZES : COMPACT_FONT_SIZES;
   return (
     <ScrollView
       alwaysBounceVertical={false}
@@ -32,11 +28,11 @@ export function PhraseText({phrase}: {phrase: TasbihPhrase}): ReactElement {
       style={styles.scroller}
       contentContainerStyle={styles.content}>
       {phrase.arabic === '' ? (
-        <Text variant="serif" size={COMPACT_MAX_FONT_SIZE} maxScale={1.3} isCentered>
+        <Text variant="serif" size={COMPACT_FONT_SIZES.max} maxScale={1.3} isCentered>
           {phrase.name[language]}
         </Text>
       ) : (
-        <ScriptureText quotation={phrase} size={getFontSize(phrase.arabic, scaledHeight)} />
+        <ScriptureText quotation={phrase} size={getFontSize(phrase.arabic, fontSizes)} />
       )}
       {phrase.text !== '' && language === 'en' && (
         <Text variant="serif" size={17} color="textMuted" isCentered>

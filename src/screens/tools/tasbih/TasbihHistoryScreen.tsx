@@ -2,14 +2,11 @@ import {useMemo, type ReactElement} from 'react';
 import {useStore} from 'zustand';
 import {StorageGate} from '../../../components/StorageGate';
 import {Screen, ScreenHeader, StarEmblem} from '../../../components/ui';
-import {listSessions, type TasbihSession} from '../../../domain/tasbih/history';
+import {listSessions} from '../../../domain/tasbih/history';
 import {useAppContext} from '../../../hooks/useAppContext';
 import {useLocale} from '../../../hooks/useLocale';
-import {usePrayerCalendar} from '../../../hooks/useSettings';
-import {deleteSession} from '../../../tasks/tools/tasbihHistory';
 import {HistoryList} from '../HistoryList';
-import {HistoryRow} from '../HistoryRow';
-import {useNumberFormat} from '../useNumberFormat';
+import {SessionRow} from './SessionRow';
 import {TotalsCard} from './TotalsCard';
 
 export function TasbihHistoryScreen(): ReactElement {
@@ -23,28 +20,17 @@ export function TasbihHistoryScreen(): ReactElement {
         <HistoryList
           tool="tasbih"
           entries={sessions}
-          renderEntry={session => <SessionRow session={session} />}
+          renderEntry={(session, index) => (
+            <SessionRow
+              session={session}
+              newerSession={sessions[index - 1]}
+              olderSession={sessions[index + 1]}
+            />
+          )}
           summary={<TotalsCard sessions={sessions} />}
           emptyIllustration={<StarEmblem icon="history" />}
         />
       </StorageGate>
     </Screen>
-  );
-}
-
-function SessionRow({session}: {session: TasbihSession}): ReactElement {
-  const context = useAppContext();
-  const {language, formatDate, formatTime} = useLocale();
-  const {formatNumber} = useNumberFormat();
-  const calendar = usePrayerCalendar();
-  const savedAt = new Date(session.savedAt);
-  const date = formatDate(calendar.getDate(savedAt), 'dayMonthYear');
-  return (
-    <HistoryRow
-      title={session.phrase[language]}
-      subtitle={`${date} · ${formatTime(savedAt, calendar)}`}
-      value={formatNumber(session.count)}
-      onDelete={() => deleteSession(context, session)}
-    />
   );
 }

@@ -8,6 +8,7 @@ import {usePrayerCalendar} from '../../../hooks/useSettings';
 import {createThemedStyles, RADIUS, SPACING} from '../../../theme';
 import {HeroFigure} from '../HeroFigure';
 import {useNumberFormat} from '../useNumberFormat';
+import {WeekChart} from './WeekChart';
 
 const RECENT_PERIODS = ['today', 'lastSevenDays'] as const;
 
@@ -16,13 +17,15 @@ export function TotalsCard({sessions}: {sessions: TasbihSession[]}): ReactElemen
   const {t} = useLocale();
   const {formatNumber} = useNumberFormat();
   const calendar = usePrayerCalendar();
-  const totals = calculateTotals(sessions, calendar, calendar.getDate(useNow()));
+  const today = calendar.getDate(useNow());
+  const totals = calculateTotals(sessions, calendar, today);
   return (
-    <HeroCard pattern="center" patternSize={340} style={styles.card}>
+    <HeroCard pattern="center" patternSize={420} style={styles.card}>
       <HeroFigure
         label={t('tasbih.history.totals.allTime')}
         figure={formatNumber(totals.allTime)}
       />
+      <WeekChart sessions={sessions} today={today} />
       <View style={styles.periods}>
         {RECENT_PERIODS.map(period => (
           <View key={period} accessible style={styles.period}>
@@ -40,7 +43,7 @@ export function TotalsCard({sessions}: {sessions: TasbihSession[]}): ReactElemen
 }
 
 const useStyles = createThemedStyles(colors => ({
-  card: {gap: SPACING.md, marginBottom: SPACING.xs},
+  card: {gap: SPACING.md},
   periods: {flexDirection: 'row', gap: SPACING.sm},
   period: {
     flex: 1,

@@ -25,7 +25,13 @@ export function ZakatHistoryScreen(): ReactElement {
         <HistoryList
           tool="zakat"
           entries={calculations}
-          renderEntry={calculation => <CalculationRow calculation={calculation} />}
+          renderEntry={(calculation, index) => (
+            <CalculationRow
+              calculation={calculation}
+              isFirst={index === 0}
+              isLast={index === calculations.length - 1}
+            />
+          )}
           summary={
             <IntroCard
               title={t('zakat.history.introTitle')}
@@ -39,7 +45,13 @@ export function ZakatHistoryScreen(): ReactElement {
   );
 }
 
-function CalculationRow({calculation}: {calculation: ZakatCalculation}): ReactElement {
+interface CalculationRowProps {
+  calculation: ZakatCalculation;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+function CalculationRow({calculation, ...rowProps}: CalculationRowProps): ReactElement {
   const context = useAppContext();
   const navigation = useNavigation();
   const {formatDate, formatHijriDate} = useLocale();
@@ -56,6 +68,7 @@ function CalculationRow({calculation}: {calculation: ZakatCalculation}): ReactEl
         navigation.navigate('ZakatResult', {figures: {amounts, nisabBasis}, createdAt})
       }
       onDelete={() => deleteCalculation(context, calculation)}
+      {...rowProps}
     />
   );
 }
