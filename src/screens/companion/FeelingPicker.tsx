@@ -1,16 +1,16 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {Icon, StarEmblem, Text, Touchable, type IconName} from '../../components/ui';
+import {GradientFill, Icon, Text, Touchable, type IconName} from '../../components/ui';
 import {FEELINGS, type Feeling} from '../../content/types';
 import {useLocale} from '../../hooks/useLocale';
-import {createThemedStyles, RADIUS, SPACING} from '../../theme';
+import {createThemedStyles, RADIUS, SPACING, type GradientName} from '../../theme';
 
-const ICON_BY_FEELING: Record<Feeling, IconName> = {
-  grateful: 'hand-heart',
-  anxious: 'weather-windy',
-  tired: 'power-sleep',
-  distant: 'weather-fog',
-  hopeful: 'sprout',
+const FEELING_APPEARANCE: Record<Feeling, {icon: IconName; gradient: GradientName}> = {
+  grateful: {icon: 'hand-heart', gradient: 'day'},
+  anxious: {icon: 'weather-windy', gradient: 'sunset'},
+  tired: {icon: 'power-sleep', gradient: 'night'},
+  distant: {icon: 'weather-fog', gradient: 'dawn'},
+  hopeful: {icon: 'sprout', gradient: 'day'},
 };
 
 export function FeelingPicker({onSelect}: {onSelect: (feeling: Feeling) => void}): ReactElement {
@@ -24,7 +24,10 @@ export function FeelingPicker({onSelect}: {onSelect: (feeling: Feeling) => void}
           aria-label={t(`companion.checkIn.feelings.${feeling}`)}
           onPress={() => onSelect(feeling)}
           style={styles.option}>
-          <StarEmblem icon={ICON_BY_FEELING[feeling]} size={60} />
+          <View style={styles.tile}>
+            <GradientFill gradient={FEELING_APPEARANCE[feeling].gradient} />
+            <Icon name={FEELING_APPEARANCE[feeling].icon} size={28} color="onHeroAccent" />
+          </View>
           <View style={styles.copy}>
             <Text variant="heading">{t(`companion.checkIn.feelings.${feeling}`)}</Text>
             <Text variant="small" color="textMuted">
@@ -44,10 +47,17 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
+    padding: SPACING.sm,
     borderRadius: RADIUS.card,
     backgroundColor: colors.background,
+  },
+  tile: {
+    width: 56,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.row,
+    overflow: 'hidden',
   },
   copy: {flex: 1},
 }));

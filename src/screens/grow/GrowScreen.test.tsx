@@ -35,6 +35,13 @@ describe('daily content', () => {
     }
   });
 
+  test('reveals the Arabic of the hadith on request', async () => {
+    await renderGrow();
+    expect(screen.queryByText(hadith.arabic)).toBeNull();
+    await pressControl('button', 'Arabic');
+    expect(screen.getByText(hadith.arabic)).toBeOnTheScreen();
+  });
+
   test('shows only the Arabic of a dua in the Arabic interface', async () => {
     await renderGrow({
       seed: context => {

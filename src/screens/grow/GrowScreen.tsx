@@ -34,11 +34,11 @@ export function GrowScreen(): ReactElement {
         />
       }>
       <PassageHero entry={verse} label={t('grow.verseOfTheDay')} />
+      <ContentCard entry={hadith} />
+      <LearnCard />
+      <AdhkarCard />
       <ChallengeCard />
       <RamadanProgressCard />
-      <AdhkarCard />
-      <LearnCard />
-      <ContentCard entry={hadith} />
       <ContentCard entry={dua} />
       <ContentCard entry={reminder} />
     </Screen>

@@ -2,8 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState, type ReactElement} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
+import {ChipScroller} from '../../components/ChipScroller';
 import {StorageGate} from '../../components/StorageGate';
-import {Chip, EmptyState, Screen, ScreenHeader, StarEmblem} from '../../components/ui';
+import {EmptyState, Screen, ScreenHeader, StarEmblem} from '../../components/ui';
 import {CONTENT_KINDS, type ContentKind} from '../../content/types';
 import {listSavedEntries} from '../../domain/grow/savedItems';
 import {useAppContext} from '../../hooks/useAppContext';
@@ -27,31 +28,34 @@ function SavedList(): ReactElement {
   const {t} = useLocale();
   const savedItems = useStore(useAppContext().stores.savedItems, state => state.data);
   const entries = useMemo(() => listSavedEntries(savedItems), [savedItems]);
-  const [requestedKind, setRequestedKind] = useState<ContentKind>();
+  const [requestedFilter, setRequestedFilter] = useState<ContentKind | 'all'>('all');
   const savedKinds = CONTENT_KINDS.filter(kind => entries.some(entry => entry.kind === kind));
-  const activeKind = savedKinds.find(kind => kind === requestedKind);
-  const kindFilter = (
-    <View role="radiogroup" aria-label={t('grow.saved.title')} style={styles.filter}>
-      {[undefined, ...savedKinds].map(kind => (
-        <Chip
-          key={kind ?? 'all'}
-          label={t(kind ? `grow.kinds.${kind}` : 'grow.saved.all')}
-          isSelected={kind === activeKind}
-          onPress={() => setRequestedKind(kind)}
-        />
-      ))}
-    </View>
-  );
+  const activeKind = savedKinds.find(kind => kind === requestedFilter);
   return (
-    <FlatList
-      data={activeKind ? entries.filter(entry => entry.kind === activeKind) : entries}
-      keyExtractor={entry => String(entry.id)}
-      renderItem={({item}) => <ContentCard entry={item} />}
-      initialNumToRender={6}
-      ListHeaderComponent={savedKinds.length > 1 ? kindFilter : null}
-      ListEmptyComponent={SavedEmptyState}
-      contentContainerStyle={styles.list}
-    />
+    <>
+      {savedKinds.length > 1 && (
+        <View style={styles.filter}>
+          <ChipScroller
+            label={t('grow.saved.title')}
+            options={[
+              {value: 'all', label: t('grow.saved.all')},
+              ...savedKinds.map(kind => ({value: kind, label: t(`grow.kinds.${kind}`)})),
+            ]}
+            value={activeKind ?? 'all'}
+            onChange={setRequestedFilter}
+          />
+        </View>
+      )}
+      <FlatList
+        key={activeKind}
+        data={activeKind ? entries.filter(entry => entry.kind === activeKind) : entries}
+        keyExtractor={entry => String(entry.id)}
+        renderItem={({item}) => <ContentCard entry={item} />}
+        initialNumToRender={6}
+        ListEmptyComponent={SavedEmptyState}
+        contentContainerStyle={styles.list}
+      />
+    </>
   );
 }
 
@@ -70,5 +74,5 @@ function SavedEmptyState(): ReactElement {
 
 const styles = StyleSheet.create({
   list: {flexGrow: 1, gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs},
-  filter: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm},
+  filter: {paddingVertical: SPACING.xs},
 });

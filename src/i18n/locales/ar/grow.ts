@@ -1,6 +1,7 @@
 export const grow = {
   subtitle: 'قليل دائم، كل يوم',
   verseOfTheDay: 'آية اليوم',
+  arabicText: 'النص العربي',
   fraction: '{{value}} من {{total}}',
   kinds: {
     verse: 'آية',

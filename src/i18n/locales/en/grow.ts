@@ -1,6 +1,7 @@
 export const grow = {
   subtitle: 'A little, every day',
   verseOfTheDay: 'Verse of the day',
+  arabicText: 'Arabic',
   fraction: '{{value}} of {{total}}',
   kinds: {
     verse: 'Verse',

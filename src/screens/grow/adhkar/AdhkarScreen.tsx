@@ -1,8 +1,8 @@
-import {useNavigation, useRoute, type RouteProp} from '@react-navigation/native';
+import {useRoute, type RouteProp} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {StorageGate} from '../../../components/StorageGate';
-import {Button, EmptyState, Pager, Screen, ScreenHeader, StarEmblem} from '../../../components/ui';
+import {Pager, Screen, ScreenHeader} from '../../../components/ui';
 import type {AdhkarSetName} from '../../../content/types';
 import {useAppContext} from '../../../hooks/useAppContext';
 import {useLocale} from '../../../hooks/useLocale';
@@ -10,6 +10,7 @@ import type {GrowRoutes} from '../../../navigation/routes/growRoutes';
 import {SPACING} from '../../../theme';
 import {ADHKAR_APPEARANCE} from './adhkarAppearance';
 import {AdhkarCounter} from './AdhkarCounter';
+import {AdhkarFinishedView} from './AdhkarFinishedView';
 import {AdhkarPage} from './AdhkarPage';
 import {SegmentedProgress} from './SegmentedProgress';
 import {useAdhkarReader} from './useAdhkarReader';
@@ -35,7 +36,7 @@ function AdhkarReader({setName}: {setName: AdhkarSetName}): ReactElement {
   const {duaIndex, recitationCount} = position;
   const dua = duas[duaIndex];
   if (!dua) {
-    return <FinishedState setName={setName} onRestart={() => selectDua(0)} />;
+    return <AdhkarFinishedView setName={setName} onRestart={() => selectDua(0)} />;
   }
   return (
     <>
@@ -62,30 +63,6 @@ function AdhkarReader({setName}: {setName: AdhkarSetName}): ReactElement {
   );
 }
 
-interface FinishedStateProps {
-  setName: AdhkarSetName;
-  onRestart: () => void;
-}
-
-function FinishedState({setName, onRestart}: FinishedStateProps): ReactElement {
-  const {t} = useLocale();
-  const navigation = useNavigation();
-  return (
-    <ScrollView contentContainerStyle={styles.finished}>
-      <EmptyState
-        illustration={<StarEmblem icon="check-bold" size={168} />}
-        title={t('grow.adhkar.finishedTitle')}
-        message={t(`grow.adhkar.finishedMessages.${setName}`)}
-      />
-      <View style={styles.controls}>
-        <Button label={t('common.done')} onPress={() => navigation.goBack()} />
-        <Button label={t('grow.adhkar.restart')} variant="text" onPress={onRestart} />
-      </View>
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
   controls: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm},
-  finished: {flexGrow: 1},
 });

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/ui';
 import type {DailyChallenge} from '../../../domain/grow/challenges';
 import {useAppContext} from '../../../hooks/useAppContext';
@@ -21,6 +22,11 @@ export function ChallengeButton({dailyChallenge}: {dailyChallenge: DailyChalleng
       isCompact
       isDisabled={!isLoaded}
       onPress={() => toggleChallenge(context, dailyChallenge)}
+      style={styles.button}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  button: {minWidth: 60},
+});

@@ -10,6 +10,7 @@ import {SPACING} from '../../../theme';
 import {ReadLessonButton} from '../learn/ReadLessonButton';
 import {CardFooter} from './CardFooter';
 import {ContentHeader} from './ContentHeader';
+import {HadithBody} from './HadithBody';
 import {PassageHero} from './PassageHero';
 import {QuotationView} from './QuotationView';
 
@@ -31,7 +32,7 @@ function ContentBody({entry}: {entry: Exclude<ContentEntry, Verse>}): ReactEleme
   const {language} = useLocale();
   switch (entry.kind) {
     case 'hadith':
-      return <QuotationView quotation={entry} />;
+      return <HadithBody hadith={entry} />;
     case 'dua':
       return <DuaBody dua={entry} />;
     case 'reminder':

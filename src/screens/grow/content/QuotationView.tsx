@@ -4,13 +4,15 @@ import {ScriptureText} from '../../../components/ScriptureText';
 import {Text} from '../../../components/ui';
 import {formatCitation} from '../../../content/citation';
 import type {TransliteratedQuotation} from '../../../content/types';
+import {useIsNarrowWindow} from '../../../hooks/useIsNarrowWindow';
 import {useLocale} from '../../../hooks/useLocale';
 import {SPACING} from '../../../theme';
 
 /** Length of `arabic`, vowel marks included, above which a passage is set smaller. */
 const LONG_PASSAGE_LENGTH = 120;
-const SHORT_PASSAGE_SIZES = {arabic: 25, translation: 19};
-const LONG_PASSAGE_SIZES = {arabic: 22, translation: 18};
+const REGULAR_SIZES = {arabic: 25, translation: 19};
+const ENLARGED_SIZES = {arabic: 32, translation: 20};
+const COMPACT_SIZES = {arabic: 22, translation: 18};
 
 const SURFACE_COLORS = {main: 'text', transliteration: 'textMuted', citation: 'textMuted'} as const;
 const HERO_COLORS = {
@@ -19,17 +21,27 @@ const HERO_COLORS = {
   citation: 'onHeroAccent',
 } as const;
 
+export function isLongPassage({arabic}: TransliteratedQuotation): boolean {
+  return arabic.length > LONG_PASSAGE_LENGTH;
+}
+
 interface QuotationViewProps {
   quotation: TransliteratedQuotation;
   isOnHero?: boolean;
+  /** Sets a short passage larger, for a page that holds nothing else. */
+  isEnlarged?: boolean;
 }
 
 /** Scripture with its citation. The Arabic interface omits the transliteration and translation. */
-export function QuotationView({quotation, isOnHero = false}: QuotationViewProps): ReactElement {
+export function QuotationView({
+  quotation,
+  isOnHero = false,
+  isEnlarged = false,
+}: QuotationViewProps): ReactElement {
   const {language} = useLocale();
   const colors = isOnHero ? HERO_COLORS : SURFACE_COLORS;
-  const sizes =
-    quotation.arabic.length > LONG_PASSAGE_LENGTH ? LONG_PASSAGE_SIZES : SHORT_PASSAGE_SIZES;
+  const shortPassageSizes = isEnlarged ? ENLARGED_SIZES : REGULAR_SIZES;
+  const sizes = useIsNarrowWindow() || isLongPassage(quotation) ? COMPACT_SIZES : shortPassageSizes;
   const isTranslated = language !== 'ar';
   return (
     <View style={styles.quotation}>

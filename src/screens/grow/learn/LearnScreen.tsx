@@ -43,22 +43,22 @@ function PathSummary({path}: {path: LessonPath}): ReactElement {
     <View style={styles.summary}>
       <HeroCard style={styles.summary}>
         <View style={[styles.progress, !isLargeText && styles.row]}>
-          <ProgressRing progress={finishedCount / steps.length} size={76}>
+          <ProgressRing progress={finishedCount / steps.length} size={64}>
             <Text aria-hidden variant="title" color="onHero" maxScale={1} isCentered>
               {finishedCount}
             </Text>
           </ProgressRing>
           <View style={!isLargeText && styles.copy}>
-            <Text variant="heading" color="onHero">
+            <Text variant="headline" color="onHero">
               {t('grow.learn.progress', {value: finishedCount, total: steps.length})}
             </Text>
-            {steps.some(({status}) => status === 'locked') && (
-              <Text variant="small" color="onHeroMuted">
-                {t('grow.learn.rule')}
-              </Text>
-            )}
           </View>
         </View>
+        {steps.some(({status}) => status === 'locked') && (
+          <Text variant="small" color="onHeroMuted">
+            {t('grow.learn.rule')}
+          </Text>
+        )}
         {finishedCount > 0 && (
           <SendToFriendsButton achievement={{type: 'lessons', value: finishedCount}} isCompact />
         )}
