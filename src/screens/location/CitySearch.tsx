@@ -1,18 +1,23 @@
 import {useDeferredValue, useMemo, type ReactElement, type ReactNode} from 'react';
-import {EmptyState, ListRow, ListSection, StarEmblem} from '../../components/ui';
-import {getCountryName, searchCities, type City} from '../../domain/cities';
-import {createCityLocation} from '../../domain/location';
-import {getCityLabel, type SavedLocation} from '../../domain/savedLocation';
+import {EmptyState, StarEmblem} from '../../components/ui';
+import {searchCities} from '../../domain/cities';
+import type {SavedLocation} from '../../domain/savedLocation';
 import {useLocale} from '../../hooks/useLocale';
+import {CityList} from './CityList';
+import {CitySuggestions} from './CitySuggestions';
 import {SearchField} from './SearchField';
 
 /** Bounds the rows rendered per keystroke. A region or country in the query narrows the rest. */
 const MAX_ROW_COUNT = 15;
 
-interface CitySearchProps {
+interface SearchResultsProps {
   query: string;
-  onChangeQuery: (query: string) => void;
   onSelect: (location: SavedLocation) => void;
+  onEnterCoordinates: () => void;
+}
+
+interface CitySearchProps extends SearchResultsProps {
+  onChangeQuery: (query: string) => void;
   /** Shown below the field while `query` is blank. */
   children: ReactNode;
 }
@@ -20,17 +25,11 @@ interface CitySearchProps {
 export function CitySearch({
   query,
   onChangeQuery,
-  onSelect,
   children,
+  ...resultsProps
 }: CitySearchProps): ReactElement {
   const {t} = useLocale();
   const deferredQuery = useDeferredValue(query);
-  const cities = useMemo(
-    () => searchCities(deferredQuery).slice(0, MAX_ROW_COUNT),
-    [deferredQuery],
-  );
-  const isBlank = deferredQuery.trim() === '';
-  const emptyState = isBlank ? 'blank' : 'noMatch';
   return (
     <>
       <SearchField
@@ -39,36 +38,30 @@ export function CitySearch({
         value={query}
         onChangeText={onChangeQuery}
       />
-      {isBlank && children}
-      {cities.length > 0 ? (
-        <ListSection>
-          {cities.map(city => (
-            <CityRow key={city.id} city={city} onSelect={onSelect} />
-          ))}
-        </ListSection>
+      {deferredQuery.trim() === '' ? (
+        <>
+          {children}
+          <CitySuggestions onSelect={resultsProps.onSelect} />
+        </>
       ) : (
-        <EmptyState
-          illustration={
-            <StarEmblem icon={isBlank ? 'city-variant-outline' : 'map-search-outline'} size={112} />
-          }
-          title={t(`location.search.${emptyState}.title`)}
-          message={t(`location.search.${emptyState}.message`)}
-        />
+        <SearchResults query={deferredQuery} {...resultsProps} />
       )}
     </>
   );
 }
 
-function CityRow({city, onSelect}: {city: City} & Pick<CitySearchProps, 'onSelect'>): ReactElement {
-  const {language} = useLocale();
-  const location = createCityLocation(city);
-  const countryName = getCountryName(city.countryCode, language);
+function SearchResults({query, onSelect, onEnterCoordinates}: SearchResultsProps): ReactElement {
+  const {t} = useLocale();
+  const cities = useMemo(() => searchCities(query).slice(0, MAX_ROW_COUNT), [query]);
+  if (cities.length > 0) {
+    return <CityList cities={cities} onSelect={onSelect} />;
+  }
   return (
-    <ListRow
-      icon="map-marker-outline"
-      title={getCityLabel(location, language)}
-      subtitle={city.region === null ? countryName : `${countryName} · ${city.region}`}
-      onPress={() => onSelect(location)}
+    <EmptyState
+      illustration={<StarEmblem icon="map-search-outline" size={112} />}
+      title={t('location.search.noMatch.title')}
+      message={t('location.search.noMatch.message')}
+      action={{label: t('location.search.noMatch.action'), onPress: onEnterCoordinates}}
     />
   );
 }

@@ -1,6 +1,6 @@
 import {useMemo, useState, type ReactElement} from 'react';
-import {Platform} from 'react-native';
-import {Button, TextField} from '../../components/ui';
+import {Platform, StyleSheet, View} from 'react-native';
+import {Button, Card, HeroCard, TextField} from '../../components/ui';
 import {
   createManualLocation,
   validateCoordinateForm,
@@ -8,9 +8,12 @@ import {
 } from '../../domain/location';
 import {MAX_CITY_LABEL_LENGTH, type SavedLocation} from '../../domain/savedLocation';
 import {useAppContext} from '../../hooks/useAppContext';
+import {useIsLargeText} from '../../hooks/useFontScale';
 import {useLocale} from '../../hooks/useLocale';
 import {readClock} from '../../tasks/location/readClock';
+import {SPACING} from '../../theme';
 import {TimeZoneField} from './TimeZoneField';
+import {WorldMap} from './WorldMap';
 
 const AXES = ['latitude', 'longitude'] as const;
 
@@ -26,6 +29,7 @@ interface CoordinateEntryProps {
 export function CoordinateEntry({form, onChange, onSubmit}: CoordinateEntryProps): ReactElement {
   const {t} = useLocale();
   const {clock} = useAppContext().services;
+  const isLargeText = useIsLargeText();
   const [isSubmitted, setIsSubmitted] = useState(false);
   const {coordinates, timeZone, errors} = useMemo(
     () => validateCoordinateForm(form, readClock(clock)),
@@ -42,38 +46,53 @@ export function CoordinateEntry({form, onChange, onSubmit}: CoordinateEntryProps
 
   return (
     <>
-      {AXES.map(axis => (
-        <TextField
-          key={axis}
-          label={t(`location.${axis}.label`)}
-          hint={t(`location.${axis}.hint`)}
-          error={visibleErrors[axis] && t(`location.${axis}.errors.${visibleErrors[axis]}`)}
-          icon={axis}
-          direction="ltr"
-          keyboardType={SIGNED_DECIMAL_KEYBOARD}
-          autoCorrect={false}
-          value={form[axis]}
-          onChangeText={text => onChange({...form, [axis]: text})}
+      <HeroCard gradient="night" pattern="none" style={styles.map}>
+        <WorldMap marker={coordinates} />
+      </HeroCard>
+      <Card style={styles.form}>
+        <View style={[styles.form, !isLargeText && styles.row]}>
+          {AXES.map(axis => (
+            <View key={axis} style={!isLargeText && styles.column}>
+              <TextField
+                label={t(`location.${axis}.label`)}
+                hint={t(`location.${axis}.hint`)}
+                error={visibleErrors[axis] && t(`location.${axis}.errors.${visibleErrors[axis]}`)}
+                icon={axis}
+                direction="ltr"
+                keyboardType={SIGNED_DECIMAL_KEYBOARD}
+                autoCorrect={false}
+                value={form[axis]}
+                onChangeText={text => onChange({...form, [axis]: text})}
+              />
+            </View>
+          ))}
+        </View>
+        <TimeZoneField
+          timeZone={timeZone}
+          coordinates={coordinates}
+          error={visibleErrors.timeZone && t(`location.timeZone.errors.${visibleErrors.timeZone}`)}
+          onChange={selectedZone => onChange({...form, timeZone: selectedZone})}
         />
-      ))}
-      <TimeZoneField
-        timeZone={timeZone}
-        coordinates={coordinates}
-        error={visibleErrors.timeZone && t(`location.timeZone.errors.${visibleErrors.timeZone}`)}
-        onChange={selectedZone => onChange({...form, timeZone: selectedZone})}
-      />
-      <TextField
-        label={t('location.name.label')}
-        hint={t('location.name.hint')}
-        error={errors.name && t('location.name.tooLong', {limit: MAX_CITY_LABEL_LENGTH})}
-        icon="tag-outline"
-        autoCapitalize="words"
-        enterKeyHint="done"
-        value={form.name}
-        onChangeText={name => onChange({...form, name})}
-        onSubmitEditing={submitForm}
-      />
+        <TextField
+          label={t('location.name.label')}
+          hint={t('location.name.hint')}
+          error={errors.name && t('location.name.tooLong', {limit: MAX_CITY_LABEL_LENGTH})}
+          icon="tag-outline"
+          autoCapitalize="words"
+          enterKeyHint="done"
+          value={form.name}
+          onChangeText={name => onChange({...form, name})}
+          onSubmitEditing={submitForm}
+        />
+      </Card>
       <Button label={t('location.save')} onPress={submitForm} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  map: {padding: 0},
+  form: {gap: SPACING.md},
+  row: {flexDirection: 'row'},
+  column: {flex: 1},
+});

@@ -64,7 +64,11 @@ export function LocationPicker({initialFailure, onSaved}: LocationPickerProps): 
         ))}
       </View>
       {entryMode === 'city' ? (
-        <CitySearch query={query} onChangeQuery={setQuery} onSelect={selectLocation}>
+        <CitySearch
+          query={query}
+          onChangeQuery={setQuery}
+          onSelect={selectLocation}
+          onEnterCoordinates={() => setEntryMode('coordinates')}>
           {failure && !isLocating && <LocationFailureBanner failure={failure} />}
           <Button
             variant="tonal"

@@ -55,7 +55,7 @@ export function TimeZoneSheet({
           <RadioRow
             key={timeZone}
             title={formatTimeZone(timeZone)}
-            subtitle={`${getCountryName(countryCode, language)} · ${timeZone}`}
+            subtitle={getCountryName(countryCode, language)}
             isSelected={timeZone === selectedZone}
             onPress={() => onSelect(timeZone)}
           />

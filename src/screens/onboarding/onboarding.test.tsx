@@ -46,6 +46,21 @@ describe('location step', () => {
     expect(services.systemSettings.getOpenCount()).toBe(1);
   });
 
+  test("offers the largest cities of the device's time zone", async () => {
+    await openLocationStep();
+    await pressControl('button', 'Choose a city');
+    await pressControl('button', /^Birmingham, United Kingdom/);
+    expect(screen.getByText('Today in Birmingham')).toBeOnTheScreen();
+  });
+
+  test('leads from a search with no match to coordinate entry', async () => {
+    await openLocationStep();
+    await pressControl('button', 'Choose a city');
+    await enterText('City or town', 'zzzz');
+    await pressControl('button', 'Enter coordinates');
+    expect(screen.getByLabelText('Latitude')).toBeOnTheScreen();
+  });
+
   test('preselects the method of a city found in Arabic', async () => {
     await openLocationStep();
     await pressControl('button', 'Choose a city');

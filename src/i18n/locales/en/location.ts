@@ -30,13 +30,15 @@ export const location = {
   search: {
     label: 'City or town',
     placeholder: 'In English or Arabic',
+    suggestions: 'In your time zone',
     blank: {
       title: 'Find your city',
-      message: 'More than 23,000 cities are on your phone, so search works offline.',
+      message: 'Over 23,000 cities, even offline.',
     },
     noMatch: {
       title: 'No city by that name',
-      message: 'Try another spelling or a larger town nearby, or enter coordinates.',
+      message: 'Try another spelling, or search for a larger town nearby.',
+      action: 'Enter coordinates',
     },
   },
   latitude: {
