@@ -22,7 +22,11 @@ export function AlertHero({mode, gradient, children}: AlertHeroProps): ReactElem
       <View accessible aria-live="polite" style={styles.copy}>
         {children}
       </View>
-      {!isLargeText && <Minaret isLit={mode !== 'off'} waveCount={WAVE_COUNT_BY_MODE[mode]} />}
+      {!isLargeText && (
+        <View aria-hidden style={styles.artwork}>
+          <Minaret isLit={mode !== 'off'} waveCount={WAVE_COUNT_BY_MODE[mode]} />
+        </View>
+      )}
     </HeroCard>
   );
 }
@@ -50,6 +54,7 @@ export function HeroTime({label, time, detail}: HeroTimeProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: {minHeight: 128, flexDirection: 'row', paddingVertical: 0, paddingEnd: SPACING.sm},
+  card: {minHeight: 128, flexDirection: 'row', paddingVertical: 0, paddingEnd: SPACING.lg},
+  artwork: {width: '40%', height: 122, alignSelf: 'flex-end'},
   copy: {flex: 1, justifyContent: 'center', paddingVertical: SPACING.lg, paddingEnd: SPACING.xs},
 });

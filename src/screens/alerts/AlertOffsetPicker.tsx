@@ -3,7 +3,6 @@ import {StyleSheet, View} from 'react-native';
 import {Chip, ListRow, Stepper} from '../../components/ui';
 import {MAX_ALERT_OFFSET_MIN} from '../../domain/alerts/alertSettings';
 import {useLocale} from '../../hooks/useLocale';
-import {SPACING} from '../../theme';
 
 const PRESET_OFFSETS_MIN = [-20, -10, 0, 10, 20];
 /** Keeps the sign before the digits in Arabic. */
@@ -52,7 +51,7 @@ const styles = StyleSheet.create({
   presets: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: SPACING.sm,
+    justifyContent: 'space-around',
+    columnGap: 2,
   },
 });

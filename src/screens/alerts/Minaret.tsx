@@ -1,11 +1,7 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, useWindowDimensions} from 'react-native';
-import {G, Path} from 'react-native-svg';
-import {Artwork} from '../../components/artwork/Artwork';
+import Svg, {G, Path} from 'react-native-svg';
 import {ARTWORK_COLORS} from '../../theme';
 
-const MAX_WIDTH = 132;
-const WINDOW_WIDTH_RATIO = 0.32;
 const WAVE_RADII = [17, 26, 35];
 
 const DOME_PATH = 'M17 98V91H20C8 76 26 68 38 57C50 68 68 76 56 91H59V98H73V116H3V98Z';
@@ -34,15 +30,10 @@ interface MinaretProps {
   waveCount: 0 | 1 | 3;
 }
 
-/** A mosque that stands on the bottom edge of a hero, with sound waves around its minaret. */
+/** A mosque with sound waves around its minaret. It fits its parent and stands on the bottom edge. */
 export function Minaret({isLit, waveCount}: MinaretProps): ReactElement {
-  const width = Math.min(MAX_WIDTH, useWindowDimensions().width * WINDOW_WIDTH_RATIO);
   return (
-    <Artwork
-      width={width}
-      height={(width * 116) / 126}
-      viewBox="0 0 126 116"
-      style={styles.artwork}>
+    <Svg width="100%" height="100%" viewBox="0 0 126 116" preserveAspectRatio="xMidYMax meet">
       <Path d={DOME_PATH + WALL_PATH} fill={ARTWORK_COLORS.line} fillOpacity={0.14} />
       <Path d={TOWER_PATH} fill={ARTWORK_COLORS.line} fillOpacity={0.26} />
       <Path d={CRESCENT_PATH} fill={ARTWORK_COLORS.goldLight} />
@@ -52,10 +43,6 @@ export function Minaret({isLit, waveCount}: MinaretProps): ReactElement {
           <Path key={radius} d={buildWavePath(radius)} strokeOpacity={1 - index * 0.3} />
         ))}
       </G>
-    </Artwork>
+    </Svg>
   );
 }
-
-const styles = StyleSheet.create({
-  artwork: {alignSelf: 'flex-end'},
-});

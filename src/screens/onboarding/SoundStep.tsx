@@ -1,8 +1,11 @@
 import type {ReactElement} from 'react';
-import {Button, StarEmblem} from '../../components/ui';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../components/ui';
 import {useLocale} from '../../hooks/useLocale';
 import {AdhanSoundPicker} from '../alerts/AdhanSoundPicker';
+import {Minaret} from '../alerts/Minaret';
 import type {StepProps} from './onboardingRoutes';
+import {StepIllustration} from './StepIllustration';
 import {StepScreen} from './StepScreen';
 
 export function SoundStep({navigation}: StepProps<'SoundStep'>): ReactElement {
@@ -10,7 +13,13 @@ export function SoundStep({navigation}: StepProps<'SoundStep'>): ReactElement {
   return (
     <StepScreen
       step="sound"
-      illustration={<StarEmblem icon="mosque" size={112} />}
+      illustration={
+        <StepIllustration gradient="sunset">
+          <View style={styles.artwork}>
+            <Minaret isLit waveCount={3} />
+          </View>
+        </StepIllustration>
+      }
       footer={
         <Button
           label={t('common.continue')}
@@ -21,3 +30,7 @@ export function SoundStep({navigation}: StepProps<'SoundStep'>): ReactElement {
     </StepScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  artwork: {width: '70%', height: '90%', marginTop: 'auto'},
+});

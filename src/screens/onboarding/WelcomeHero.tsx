@@ -4,19 +4,21 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Lantern} from '../../components/artwork/Lantern';
 import {StarPattern} from '../../components/artwork/StarPattern';
 import {GradientFill, Text} from '../../components/ui';
+import {useFontScale} from '../../hooks/useFontScale';
 import {useLocale} from '../../hooks/useLocale';
 import {RADIUS, SPACING} from '../../theme';
 
 const MIN_LANTERN_HEIGHT = 96;
 const MAX_LANTERN_HEIGHT = 232;
-/** Height of the welcome screen's text and controls; the lantern takes the remainder. */
+/** Height of the screen's text and controls at font scale 1; the lantern takes the remainder. */
 const RESERVED_HEIGHT = 530;
 const PATTERN_SIZE = 430;
 
 export function WelcomeHero(): ReactElement {
   const {t, language} = useLocale();
   const insets = useSafeAreaInsets();
-  const freeHeight = useWindowDimensions().height - insets.top - insets.bottom - RESERVED_HEIGHT;
+  const reservedHeight = RESERVED_HEIGHT * useFontScale();
+  const freeHeight = useWindowDimensions().height - insets.top - insets.bottom - reservedHeight;
   const lanternHeight = Math.min(MAX_LANTERN_HEIGHT, Math.max(MIN_LANTERN_HEIGHT, freeHeight));
   const hasCalligraphy = freeHeight >= MIN_LANTERN_HEIGHT;
   return (

@@ -1,11 +1,12 @@
 import {differenceInMinutes} from 'date-fns/differenceInMinutes';
 import type {ReactElement} from 'react';
-import {Button, ListSection, Screen, ScreenHeader, StarEmblem, Text} from '../../components/ui';
+import {Button, ListSection, Screen, ScreenHeader, Text} from '../../components/ui';
 import {PRAYERS, type Prayer} from '../../domain/prayer';
 import {DEFAULT_CALCULATION_SETTINGS, MAX_ADJUSTMENT_MIN} from '../../domain/prayerTimes';
 import {useAppContext} from '../../hooks/useAppContext';
 import {useLocale} from '../../hooks/useLocale';
 import {usePrayerCalendar} from '../../hooks/useSettings';
+import {AlertHero} from '../alerts/AlertHero';
 import {StepperRow} from './StepperRow';
 import {useCalculation} from './useCalculation';
 
@@ -44,10 +45,11 @@ export function AdjustmentsScreen(): ReactElement {
 
   return (
     <Screen header={<ScreenHeader title={t('settings.adjustments.title')} />}>
-      <StarEmblem icon="mosque" size={104} />
-      <Text color="textMuted" isCentered>
-        {t('settings.adjustments.explanation', {limit: MAX_ADJUSTMENT_MIN})}
-      </Text>
+      <AlertHero mode="silent">
+        <Text size={15} color="onHero">
+          {t('settings.adjustments.explanation', {limit: MAX_ADJUSTMENT_MIN})}
+        </Text>
+      </AlertHero>
       <ListSection footnote={t('settings.adjustments.footnote')}>
         {PRAYERS.map(prayer => (
           <StepperRow

@@ -41,7 +41,7 @@ export function LocationCard(): ReactElement {
           label={t(isRefreshing ? 'location.locating' : 'location.useDevice')}
           isBusy={isRefreshing}
           onPress={refreshLocation}
-          style={styles.shrinkable}
+          style={styles.action}
         />
         <Button
           variant="onHero"
@@ -49,7 +49,7 @@ export function LocationCard(): ReactElement {
           icon="magnify"
           label={t('location.chooseCity')}
           onPress={() => navigation.navigate('Location')}
-          style={styles.shrinkable}
+          style={styles.action}
         />
       </View>
     </HeroCard>
@@ -66,5 +66,6 @@ const styles = StyleSheet.create({
     rowGap: SPACING.xs,
     marginTop: SPACING.md,
   },
+  action: {flexGrow: 1, flexShrink: 1},
   shrinkable: {flexShrink: 1},
 });

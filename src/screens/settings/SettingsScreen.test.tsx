@@ -49,6 +49,13 @@ describe('calculation', () => {
     expect(isha - maghrib).toBe(90 * 60_000);
   });
 
+  test("a method shows its effect on today's Fajr", async () => {
+    await openSettings();
+    await pressControl('button', /^Calculation method/);
+    await pressControl('radio', /^Umm al-Qura/);
+    expect(screen.getByText(/05:59/)).toBeOnTheScreen();
+  });
+
   test('the high-latitude row says when the method has its own limits', async () => {
     await openSettings();
     await pressControl('button', /^Calculation method/);

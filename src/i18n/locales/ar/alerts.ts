@@ -73,7 +73,7 @@ export const alerts = {
   check: {
     title: 'فحص التنبيهات',
     verdicts: {
-      ready: 'تنبيهاتك جاهزة',
+      ready: 'هاتفك جاهز للتنبيهات',
       delayed: 'قد تصل التنبيهات متأخرة',
       blocked: 'التنبيهات لا تصلك',
       failed: 'التنبيهات بحاجة إلى تحديث',

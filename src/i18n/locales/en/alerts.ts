@@ -38,7 +38,7 @@ export const alerts = {
   sound: {
     title: 'Adhan sound',
     headline: 'Your call to prayer',
-    explanation: 'It plays for every prayer whose alert is set to Adhan.',
+    explanation: 'It plays for each alert that is set to Adhan.',
     play: 'Play {{sound}}',
     stop: 'Stop {{sound}}',
     playFailure: 'That sound couldn’t be played.',
@@ -69,7 +69,7 @@ export const alerts = {
   check: {
     title: 'Alert check',
     verdicts: {
-      ready: 'Your alerts are ready',
+      ready: 'This phone is ready for alerts',
       delayed: 'Alerts may arrive late',
       blocked: 'Alerts can’t reach you',
       failed: 'Alerts need updating',
