@@ -1,4 +1,5 @@
 import {expect, test} from '@playwright/test';
+import {openPreview} from './support/preview';
 import {APPEARANCES, visitScenarios} from './support/scenarioPages';
 import {listClippedTexts, listUnlabeledControls} from './support/screenAudit';
 
@@ -7,6 +8,13 @@ test('every control in every scenario has a role and a name', async ({page}) => 
     expect.soft(await page.evaluate(listUnlabeledControls), scenarioName).toEqual([]);
   });
 });
+
+for (const language of ['en', 'ar']) {
+  test(`Tasbih opens with its selected phrase in view in ${language}`, async ({page}) => {
+    await openPreview(page, {scenario: 'tools-tasbih-last-phrase', language});
+    await expect(page.getByRole('radio', {checked: true}).first()).toBeInViewport({ratio: 1});
+  });
+}
 
 test.describe('on the smallest phone with 200% text', () => {
   test.use({viewport: {width: 320, height: 568}});

@@ -77,15 +77,22 @@ export const ALERT_SCENARIOS: Scenarios = {
     },
     steps: openSheet('isha'),
   },
-  'alerts-banner-denied': createPermissionScenario({notifications: 'denied'}),
-  'alerts-banner-inexact': createPermissionScenario({exactAlarms: 'denied'}),
-  'alerts-banner-failure': SYNC_FAILURE,
+  'alerts-banner-denied': {
+    ...createPermissionScenario({notifications: 'denied'}),
+    getAnchorText: t => t('alerts.banner.notifications.message'),
+  },
+  'alerts-banner-inexact': {
+    ...createPermissionScenario({exactAlarms: 'denied'}),
+    getAnchorText: t => t('alerts.banner.exactAlarms.message'),
+  },
+  'alerts-banner-failure': {...SYNC_FAILURE, getAnchorText: t => t('common.retry')},
   'alerts-suhoor': {
     seed: context => {
       seedNewUser(context);
       context.stores.alertSettings.updateData(settings => ({...settings, hasSuhoorReminder: true}));
     },
     steps: ({t, pressControl}) => pressControl(t('today.openSettings')),
+    getAnchorText: t => t('alerts.suhoor.title'),
   },
   'alerts-sounds': {seed: seedNewUser, steps: openSounds},
   'alerts-sounds-bundled-only': {

@@ -71,7 +71,12 @@ function createAdhkarScenario(setName: AdhkarSetName, position: AdhkarPosition):
 
 export const GROW_SCENARIOS: Scenarios = {
   grow: {seed: seedLearner, steps: openGrow},
-  'grow-ramadan': {now: '2027-02-20T13:30:00Z', seed: seedRamadanChallenges, steps: openGrow},
+  'grow-ramadan': {
+    now: '2027-02-20T13:30:00Z',
+    seed: seedRamadanChallenges,
+    steps: openGrow,
+    getAnchorText: t => t('grow.ramadan.progress', {value: 10, total: 29}),
+  },
   'grow-saved': {
     seed: seedLearner,
     steps: driver => openGrow(driver, driver.t('grow.saved.title')),
@@ -106,19 +111,20 @@ export const GROW_SCENARIOS: Scenarios = {
         driver.t('grow.learn.readLabel', {title: ''}),
         driver.t('grow.learn.finish'),
       ),
+    getAnchorText: t => t('grow.learn.finishedTitle'),
   },
-  companion: {seed: seedLearner},
+  companion: {seed: seedEstablishedUser},
   'companion-first-day': {seed: seedNewUser},
   'companion-after-miss': {seed: context => seedUnloggedSince(context, '2027-01-08')},
   'companion-after-absence': {seed: context => seedUnloggedSince(context, '2026-12-26')},
   'companion-pause': {seed: seedPause},
-  'companion-eid': {now: '2027-03-08T19:00:00Z', seed: seedLearner},
+  'companion-eid': {now: '2027-03-08T19:00:00Z', seed: seedEstablishedUser},
   'companion-check-in': {
-    seed: seedLearner,
+    seed: seedEstablishedUser,
     steps: ({t, pressControl}) => pressControl(t('companion.checkIn.open')),
   },
   'companion-check-in-response': {
-    seed: seedLearner,
+    seed: seedEstablishedUser,
     steps: async ({t, pressControl}) => {
       await pressControl(t('companion.checkIn.open'));
       await pressControl(t('companion.checkIn.feelings.anxious'));

@@ -10,6 +10,7 @@ import {TOOL_SCENARIOS} from './toolScenarios';
 import {TRACKER_SCENARIOS} from './trackerScenarios';
 import {LONDON} from './locations';
 import type {Scenario, Scenarios} from './scenario';
+import {scrollToText} from './scrollToText';
 import {seedEstablishedUser} from './seeds';
 
 export const SCENARIOS: Scenarios = {
@@ -34,5 +35,14 @@ export function getScenario(name: string): Scenario {
       `Unknown scenario "${name}"; expected one of: ${Object.keys(SCENARIOS).join(', ')}`,
     );
   }
-  return scenario;
+  const {steps, getAnchorText} = scenario;
+  return {
+    ...scenario,
+    steps: async driver => {
+      await steps?.(driver);
+      if (getAnchorText) {
+        await scrollToText(getAnchorText(driver.t));
+      }
+    },
+  };
 }

@@ -51,7 +51,10 @@ export const ONBOARDING_SCENARIOS: Scenarios = {
   'onboarding-location-blocked': createFailureScenario('blocked'),
   'onboarding-location-unavailable': createFailureScenario('unavailable'),
   'onboarding-location-timeout': createFailureScenario('timeout'),
-  'onboarding-city-results': {steps: driver => searchCity(driver, 'mak')},
+  'onboarding-city-results': {
+    steps: driver => searchCity(driver, 'mak'),
+    getAnchorText: t => t('alerts.sounds.makkah.name'),
+  },
   'onboarding-city-no-match': {steps: driver => searchCity(driver, 'zzzz')},
   'onboarding-coordinates': {steps: driver => enterCoordinates(driver, '21,42', '٣٩٫٨٣')},
   'onboarding-coordinates-errors': {

@@ -32,6 +32,8 @@ export interface Scenario {
   seed?: Seed;
   /** Reaches the state of interest after the first launch. */
   steps?: (driver: ScreenDriver) => Promise<void>;
+  /** Returns text that marks the state. After `steps`, the preview waits for it and scrolls to it. */
+  getAnchorText?: (t: TFunction) => string;
 }
 
 export type Scenarios = Record<string, Scenario>;

@@ -34,11 +34,19 @@ export const SETTINGS_SCENARIOS: Scenarios = {
     steps: createPressSteps('today.openSettings', 'location.useDevice'),
   },
   'settings-method': {
+    seed: seedNewUser,
+    steps: createPressSteps('today.openSettings', 'settings.method.title'),
+  },
+  'settings-method-isha-interval': {
     seed: createCalculationSeed({method: 'UmmAlQura'}),
     steps: createPressSteps('today.openSettings', 'settings.method.title'),
   },
   'settings-asr': {
     seed: seedNewUser,
+    steps: createPressSteps('today.openSettings', 'settings.asr.title'),
+  },
+  'settings-asr-hanafi': {
+    seed: createCalculationSeed({asrSchool: 'Hanafi'}),
     steps: createPressSteps('today.openSettings', 'settings.asr.title'),
   },
   'settings-high-latitude': {
@@ -75,5 +83,8 @@ export const SETTINGS_SCENARIOS: Scenarios = {
     configure: fakes => fakes.locationProvider.setCoordinates(POSITIONS.Birmingham),
     seed: context => seedNewUser(context, {...LONDON, source: 'gps'}),
   },
-  'travel-other-clock': {seed: context => seedNewUser(context, JAKARTA)},
+  'travel-other-clock': {
+    seed: context => seedNewUser(context, JAKARTA),
+    getAnchorText: t => t('location.otherClock.update'),
+  },
 };

@@ -1,9 +1,10 @@
 import duas from '../../src/content/duas.json';
+import {loadPresetPhrases} from '../../src/content/loaders';
 import type {CounterValues} from '../../src/domain/tasbih/counter';
 import {ZAKAT_FIELDS, type ZakatField} from '../../src/domain/zakat/figures';
 import type {StreamStatus} from '../../src/services/audioStream';
 import {changeCounter} from '../../src/tasks/tools/tasbihCounter';
-import {openDhikr} from '../../src/tasks/tools/tasbihPhrases';
+import {openDhikr, selectPhrase} from '../../src/tasks/tools/tasbihPhrases';
 import type {Scenario, ScenarioContext, Scenarios, ScreenDriver, Seed} from './scenario';
 import {seedNewUser} from './seeds';
 import {buildTasbihHistory, buildZakatHistory} from './toolSeeds';
@@ -15,6 +16,13 @@ function seedToolUser(context: ScenarioContext): void {
   changeCounter(context, {count: 21});
   context.stores.tasbihHistory.updateData(() => buildTasbihHistory(120));
   context.stores.zakatHistory.updateData(buildZakatHistory);
+}
+
+function seedLastPreset(context: ScenarioContext): void {
+  seedNewUser(context);
+  for (const {id} of loadPresetPhrases().slice(-1)) {
+    selectPhrase(context, id);
+  }
 }
 
 /** Builds a scenario that opens the Tools tab and then runs `steps`. */
@@ -81,9 +89,16 @@ function createResultScenario(texts: Partial<Record<ZakatField, string>>): Scena
 
 export const TOOL_SCENARIOS: Scenarios = {
   tools: createScenario([]),
-  'tools-first-use-offline': createScenario([goOffline], seedNewUser),
-  'tools-playing': createScenario([playStream('playing'), pressBack]),
+  'tools-first-use-offline': {
+    ...createScenario([goOffline], seedNewUser),
+    getAnchorText: t => t('meccaLive.listen'),
+  },
+  'tools-playing': {
+    ...createScenario([playStream('playing'), pressBack]),
+    getAnchorText: t => t('meccaLive.stop'),
+  },
   'tools-tasbih': createScenario([openTasbih]),
+  'tools-tasbih-last-phrase': createScenario([openTasbih], seedLastPreset),
   'tools-tasbih-complete': createScenario([openTasbih, setCounter({count: 33, target: 33})]),
   'tools-tasbih-min-target': createScenario([openTasbih, setCounter({count: 0, target: 1})]),
   'tools-tasbih-max-target': createScenario([openTasbih, setCounter({count: 14250, target: 9999})]),

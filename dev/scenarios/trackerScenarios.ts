@@ -71,7 +71,10 @@ export const TRACKER_SCENARIOS: Scenarios = {
     ...buildTrackerScenario(seedEstablishedUser),
     configure: fakes => fakes.keyValueStorage.failReads(key => key.endsWith('2026-09')),
   },
-  'tracker-chart-day': buildTrackerScenario(seedEstablishedUser, pressBar('2026-12-27')),
+  'tracker-chart-day': {
+    ...buildTrackerScenario(seedEstablishedUser, pressBar('2026-12-27')),
+    getAnchorText: t => t('tracker.chart.openDay'),
+  },
   'tracker-day': buildTrackerScenario(seedBrokenStreak, pressDay('2027-01-08')),
   'tracker-day-today': buildTrackerScenario(seedEstablishedUser, pressDay('2027-01-09')),
   'tracker-day-paused': buildTrackerScenario(seedPausedUser, pressDay('2027-01-06')),
@@ -91,6 +94,7 @@ export const TRACKER_SCENARIOS: Scenarios = {
     now: '2027-01-09T19:00:00Z',
     seed: context => seedEstablishedUser(context, {streakLength: 6}),
     steps: pressToggle('common.times.isha'),
+    getAnchorText: t => t('common.share'),
   },
   'tracker-share': buildShareScenario(seedEstablishedUser),
   'tracker-share-week': buildShareScenario(
