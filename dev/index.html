@@ -49,9 +49,11 @@
         justify-content: center;
         align-items: center;
         gap: 40px;
+        padding: 0 20px;
         height: 100%;
         background: #e9e4d6;
         color: #14231e;
+        accent-color: #2e6f59;
         font:
           14px/1.4 system-ui,
           sans-serif;
@@ -62,12 +64,18 @@
         height: min(844px, 100% - 40px);
         border: 10px solid #14231e;
         border-radius: 52px;
+        background: #14231e;
+        box-shadow: 0 12px 32px rgb(20 35 30 / 25%);
       }
       .workbench aside {
-        width: 340px;
+        flex: 0 1 712px;
         max-height: calc(100% - 40px);
         overflow-y: auto;
         scrollbar-width: thin;
+      }
+      .workbench .panels {
+        columns: 340px;
+        column-gap: 12px;
       }
       .workbench fieldset {
         display: grid;
@@ -79,11 +87,32 @@
         padding: 12px 16px;
         background: #fffdf8;
         overflow-wrap: anywhere;
+        break-inside: avoid;
       }
       .workbench legend {
         float: left;
         padding: 0;
+        color: #7a5f1e;
         font-weight: 600;
+      }
+      .workbench :is(button, select) {
+        border: 0;
+        border-radius: 14px;
+        padding: 5px 8px;
+        background: #e4f0e9;
+        color: #1d3a33;
+        font: inherit;
+        font-size: 13px;
+        cursor: pointer;
+      }
+      .workbench button {
+        margin: 0 4px 4px 0;
+      }
+      .workbench button:is(:active, :disabled) {
+        opacity: 0.5;
+      }
+      .workbench select {
+        max-width: 70%;
       }
       .workbench label {
         display: flex;

@@ -43,7 +43,7 @@ export function Workbench(): ReactElement {
       <iframe ref={frameRef} title="Awwab" src={buildQuery('systemBars', 'true')} />
       <aside>
         {preview && (
-          <>
+          <div className="panels">
             <fieldset>
               <Select
                 label="Scenario"
@@ -55,7 +55,7 @@ export function Workbench(): ReactElement {
             {PANELS.map((Panel, index) => (
               <Panel key={index} fakes={preview.fakes} />
             ))}
-          </>
+          </div>
         )}
       </aside>
     </main>
