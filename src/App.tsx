@@ -1,6 +1,7 @@
 import {useEffect, useMemo, useState, type ReactElement} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
+import {AppearanceProvider} from './AppearanceProvider';
 import {AppShell} from './AppShell';
 import {AppContextProvider} from './hooks/useAppContext';
 import {loadAllStores, loadEssentialStores} from './store/loading';
@@ -27,7 +28,9 @@ export function App({services, stores}: AppContext): ReactElement {
   return (
     <AppContextProvider value={context}>
       <GestureHandlerRootView>
-        <KeyboardProvider preload={false}>{areEssentialsLoaded && <AppShell />}</KeyboardProvider>
+        <KeyboardProvider preload={false}>
+          <AppearanceProvider>{areEssentialsLoaded && <AppShell />}</AppearanceProvider>
+        </KeyboardProvider>
       </GestureHandlerRootView>
     </AppContextProvider>
   );

@@ -1,5 +1,5 @@
-import type {ReactElement} from 'react';
-import {StatusBar, StyleSheet, useColorScheme, View} from 'react-native';
+import {useContext, type ReactElement} from 'react';
+import {StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 import {StorageFailureBanner} from './components/StorageFailureBanner';
@@ -10,30 +10,24 @@ import {useLocale} from './hooks/useLocale';
 import {RootNavigator} from './navigation/RootNavigator';
 import {DeletionDialogHost} from './screens/userData/DeletionDialogHost';
 import {UnreadableSettingsScreen} from './screens/userData/UnreadableSettingsScreen';
-import {COLORS_BY_SCHEME, ColorSchemeContext, type ColorScheme} from './theme';
+import {COLORS_BY_SCHEME, ColorSchemeContext} from './theme';
 
 /** Distance above the bottom inset that clears the tab bar or a screen's footer button. */
 const SNACKBAR_OFFSET = 72;
 /** The footers of onboarding have two rows of buttons. */
 const ONBOARDING_SNACKBAR_OFFSET = 132;
 
-function useActiveColorScheme(): ColorScheme {
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const theme = useStore(useAppContext().stores.settings, state => state.data.theme);
-  return theme === 'system' ? systemScheme : theme;
-}
-
 /** Applies the theme and the layout direction. Direction is a style, so changing it needs no restart. */
 export function AppShell(): ReactElement {
   const {stores} = useAppContext();
   const {direction} = useLocale();
   const insets = useSafeAreaInsets();
-  const colorScheme = useActiveColorScheme();
+  const colorScheme = useContext(ColorSchemeContext);
   const backgroundColor = COLORS_BY_SCHEME[colorScheme].background;
   const isOnboarded = useStore(stores.settings, state => state.data.onboarded);
   const snackbarOffset = isOnboarded ? SNACKBAR_OFFSET : ONBOARDING_SNACKBAR_OFFSET;
   return (
-    <ColorSchemeContext value={colorScheme}>
+    <>
       <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
       <View style={[styles.shell, {direction, backgroundColor}]}>
         <DeletionDialogHost>
@@ -46,7 +40,7 @@ export function AppShell(): ReactElement {
         </DeletionDialogHost>
         <SnackbarHost position={{bottom: insets.bottom + snackbarOffset}} />
       </View>
-    </ColorSchemeContext>
+    </>
   );
 }
 

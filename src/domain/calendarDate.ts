@@ -1,4 +1,4 @@
-import {millisecondsInDay} from 'date-fns/constants';
+import {millisecondsInDay, monthsInYear} from 'date-fns/constants';
 import {getDaysInMonth} from 'date-fns/getDaysInMonth';
 import {parseISO} from 'date-fns/parseISO';
 
@@ -42,9 +42,10 @@ export function toIsoMonth(date: IsoDate): IsoMonth {
 }
 
 export function shiftMonth(month: IsoMonth, monthCount: number): IsoMonth {
-  const firstDay = new Date(`${month}-01`);
-  firstDay.setUTCMonth(firstDay.getUTCMonth() + monthCount);
-  return toIsoMonth(firstDay.toISOString());
+  const monthIndex =
+    Number(month.slice(0, 4)) * monthsInYear + Number(month.slice(5)) - 1 + monthCount;
+  const monthNumber = (monthIndex % monthsInYear) + 1;
+  return `${Math.floor(monthIndex / monthsInYear)}-${String(monthNumber).padStart(2, '0')}`;
 }
 
 export function listMonthDates(month: IsoMonth): IsoDate[] {

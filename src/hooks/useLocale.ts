@@ -1,7 +1,8 @@
-import {useStore} from 'zustand';
-import type {Locale} from '../i18n/locale';
-import {useAppContext} from './useAppContext';
+import {createContext, useContext} from 'react';
+import {createLocale, type Locale} from '../i18n/locale';
+
+export const LocaleContext = createContext(createLocale({language: 'en', uses24HourClock: true}));
 
 export function useLocale(): Locale {
-  return useStore(useAppContext().stores.locale);
+  return useContext(LocaleContext);
 }

@@ -39,6 +39,8 @@ void i18n.init({
   resources: {en: {translation: en}, ar: {translation: ar}},
   lng: 'en',
   initAsync: false,
+  // There is one namespace, so keys need not be searched for a prefix on every call.
+  nsSeparator: false,
   // React Native renders text, not markup.
   interpolation: {escapeValue: false},
 });
