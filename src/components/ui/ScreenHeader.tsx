@@ -3,8 +3,8 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useLocale} from '../../hooks/useLocale';
 import {SIZE, SPACING} from '../../theme';
+import {HeaderTitles} from './HeaderTitles';
 import {IconButton} from './IconButton';
-import {Text} from './Text';
 
 export interface HeaderProps {
   title: string;
@@ -24,16 +24,7 @@ export function ScreenHeader({title, subtitle, action}: HeaderProps): ReactEleme
         label={t('common.back')}
         onPress={() => navigation.goBack()}
       />
-      <View style={styles.titles}>
-        <Text role="heading" variant="headline" maxScale={1.3} isCentered>
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <Text variant="caption" color="textMuted" maxScale={1.3} isCentered>
-            {subtitle}
-          </Text>
-        )}
-      </View>
+      <HeaderTitles layout="screen" title={title} subtitle={subtitle} />
       <View style={styles.action}>{action}</View>
     </View>
   );
@@ -47,6 +38,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  titles: {flex: 1},
   action: {minWidth: SIZE.touchTarget},
 });

@@ -11,9 +11,9 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {scheduleOnRN} from 'react-native-worklets';
 import {useLocale} from '../../hooks/useLocale';
 import {createThemedStyles, DURATION_MS, RADIUS, SIZE, SPACING} from '../../theme';
+import {HeaderTitles} from './HeaderTitles';
 import {IconButton} from './IconButton';
 import {Overlay} from './Overlay';
-import {Text} from './Text';
 
 const DISMISS_DRAG_DISTANCE = 80;
 const SLIDE_IN = {duration: DURATION_MS.medium, easing: Easing.out(Easing.cubic)};
@@ -64,16 +64,7 @@ export function Sheet({title, subtitle, footer, onClose, children}: SheetProps):
           <View collapsable={false}>
             <View style={styles.handle} />
             <View style={styles.header}>
-              <View style={styles.titles}>
-                <Text role="heading" variant="headline" maxScale={1.3}>
-                  {title}
-                </Text>
-                {subtitle !== undefined && (
-                  <Text variant="small" color="textMuted" maxScale={1.3}>
-                    {subtitle}
-                  </Text>
-                )}
-              </View>
+              <HeaderTitles layout="sheet" title={title} subtitle={subtitle} />
               <IconButton icon="close" label={t('common.close')} onPress={closeSheet} />
             </View>
           </View>
@@ -118,7 +109,6 @@ const useStyles = createThemedStyles(colors => ({
     paddingTop: SPACING.md,
     paddingBottom: SPACING.sm,
   },
-  titles: {flex: 1},
   content: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.xl,
