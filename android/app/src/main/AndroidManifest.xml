@@ -10,13 +10,17 @@
 
     <!-- Alerts and widgets -->
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
-    <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" />
     <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" />
+    <!-- Background fetch merges in maxSdkVersion="33", which makes this ungrantable from Android 14. -->
+    <uses-permission
+        android:name="android.permission.SCHEDULE_EXACT_ALARM"
+        tools:remove="android:maxSdkVersion" />
 
-    <!-- Declared by react-native-keychain and netinfo for features that the app does not use -->
+    <!-- Declared by keychain, netinfo and Notifee for features that the app does not use -->
     <uses-permission android:name="android.permission.USE_BIOMETRIC" tools:node="remove" />
     <uses-permission android:name="android.permission.USE_FINGERPRINT" tools:node="remove" />
     <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" tools:node="remove" />
+    <uses-permission android:name="android.permission.BROADCAST_CLOSE_SYSTEM_DIALOGS" tools:node="remove" />
 
     <!-- The location permissions would otherwise require this hardware, but a city can be typed. -->
     <uses-feature android:name="android.hardware.location" android:required="false" />
