@@ -24,7 +24,7 @@ interface ChipScrollerProps<Value> {
 }
 
 /** A single choice in one scrolling row, which keeps the selected chip in view. */
-export function ChipScroller<Value extends string>({
+export function ChipScroller<Value extends string | number>({
   label,
   options,
   value,
@@ -36,7 +36,7 @@ export function ChipScroller<Value extends string>({
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const [viewportWidth, setViewportWidth] = useState(0);
-  const [chipCentersX, setChipCentersX] = useState<Record<string, number>>({});
+  const [chipCentersX, setChipCentersX] = useState<Partial<Record<Value, number>>>({});
   const [hasUserSelected, setHasUserSelected] = useState(false);
   const isAnimated = hasUserSelected && !isMotionReduced;
   const offsetX = Math.max(0, (chipCentersX[value] ?? 0) - viewportWidth / 2);

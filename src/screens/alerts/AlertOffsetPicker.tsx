@@ -1,8 +1,10 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Chip, ListRow, Stepper} from '../../components/ui';
+import {ChipScroller} from '../../components/ChipScroller';
+import {ListRow, Stepper} from '../../components/ui';
 import {MAX_ALERT_OFFSET_MIN} from '../../domain/alerts/alertSettings';
 import {useLocale} from '../../hooks/useLocale';
+import {SPACING} from '../../theme';
 
 const PRESET_OFFSETS_MIN = [-20, -10, 0, 10, 20];
 /** Keeps the sign before the digits in Arabic. */
@@ -33,25 +35,23 @@ export function AlertOffsetPicker({offsetMin, onChange}: AlertOffsetPickerProps)
           />
         }
       />
-      <View role="radiogroup" aria-label={t('alerts.sheet.offset')} style={styles.presets}>
-        {PRESET_OFFSETS_MIN.map(presetMin => (
-          <Chip
-            key={presetMin}
-            label={presetMin === 0 ? t('alerts.sheet.onTime') : formatSignedNumber(presetMin)}
-            isSelected={presetMin === offsetMin}
-            onPress={() => onChange(presetMin)}
-          />
-        ))}
+      <View style={styles.presets}>
+        <ChipScroller
+          label={t('alerts.sheet.offset')}
+          options={PRESET_OFFSETS_MIN.map(presetMin => ({
+            value: presetMin,
+            label: presetMin === 0 ? t('alerts.sheet.onTime') : formatSignedNumber(presetMin),
+          }))}
+          value={offsetMin}
+          onChange={onChange}
+          rowStyle={styles.presetRow}
+        />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  presets: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-around',
-    columnGap: 2,
-  },
+  presets: {marginHorizontal: -SPACING.xl},
+  presetRow: {justifyContent: 'space-evenly', gap: SPACING.xs, paddingHorizontal: SPACING.sm},
 });

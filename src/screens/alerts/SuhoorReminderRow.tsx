@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Chip, SwitchRow} from '../../components/ui';
+import {ChipScroller} from '../../components/ChipScroller';
+import {SwitchRow} from '../../components/ui';
 import {useLocale} from '../../hooks/useLocale';
 import {SPACING} from '../../theme';
 import {useAlertSettings} from './useAlertSettings';
@@ -21,15 +22,16 @@ export function SuhoorReminderRow(): ReactElement {
         onChange={isOn => changeSettings({hasSuhoorReminder: isOn})}
       />
       {hasSuhoorReminder && (
-        <View role="radiogroup" aria-label={t('alerts.suhoor.title')} style={styles.options}>
-          {LEAD_OPTIONS_MIN.map(minutes => (
-            <Chip
-              key={minutes}
-              label={t('alerts.suhoor.lead', {minutes})}
-              isSelected={minutes === suhoorLeadMin}
-              onPress={() => changeSettings({suhoorLeadMin: minutes})}
-            />
-          ))}
+        <View style={styles.options}>
+          <ChipScroller
+            label={t('alerts.suhoor.title')}
+            options={LEAD_OPTIONS_MIN.map(minutes => ({
+              value: minutes,
+              label: t('alerts.suhoor.lead', {minutes}),
+            }))}
+            value={suhoorLeadMin}
+            onChange={minutes => changeSettings({suhoorLeadMin: minutes})}
+          />
         </View>
       )}
     </>
@@ -37,10 +39,5 @@ export function SuhoorReminderRow(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  options: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: SPACING.sm,
-    paddingBottom: SPACING.sm,
-  },
+  options: {marginHorizontal: -SPACING.lg, paddingBottom: SPACING.sm},
 });

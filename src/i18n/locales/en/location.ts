@@ -82,7 +82,7 @@ export const location = {
   },
   discard: {
     title: 'Leave without saving?',
-    message: 'The coordinates you entered haven’t been saved.',
+    message: 'These coordinates aren’t saved.',
     confirm: 'Discard',
     keepEditing: 'Keep editing',
   },

@@ -51,7 +51,7 @@ export const settings = {
       '{{method}} uses its own seasonal limits for Fajr and Isha instead of this rule. The rule steps in only on nights too short for them.',
     TwilightAngle: {
       name: 'Twilight angle',
-      description: 'A share of the night set by your method’s angles',
+      description: 'A share of the night, set by the angles',
     },
     SeventhOfNight: {
       name: 'Seventh of the night',

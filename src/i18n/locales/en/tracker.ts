@@ -103,7 +103,7 @@ export const tracker = {
     shareImage: 'Share image',
     failure: 'The card couldn’t be shared. Please try again.',
     emptyTitle: 'Nothing to share yet',
-    emptyStreak: 'This card appears after a day with all five prayers.',
+    emptyStreak: 'This card appears once you have logged all five prayers in a day.',
     emptyRate: 'This card appears once you log a prayer on time.',
     emptyAction: 'Go to Today',
   },

@@ -6,6 +6,8 @@ import {useNumberFormat} from '../useNumberFormat';
 
 /** Keeps a minus sign on the left of its digits in a right-to-left paragraph. */
 const LEFT_TO_RIGHT_MINUS = '\u200E−';
+/** Characters of an amount that fit one line on the smallest phone, at font scale 1. */
+const MAX_LINE_LENGTH = 28;
 
 interface AmountRowProps {
   label: string;
@@ -15,6 +17,7 @@ interface AmountRowProps {
 
 export function AmountRow({label, amount, isTotal = false}: AmountRowProps): ReactElement {
   const {formatNumber} = useNumberFormat();
+  const amountText = formatNumber(amount).replace('-', LEFT_TO_RIGHT_MINUS);
   return (
     <View accessible style={styles.row}>
       <Text
@@ -23,8 +26,11 @@ export function AmountRow({label, amount, isTotal = false}: AmountRowProps): Rea
         style={styles.text}>
         {label}
       </Text>
-      <Text font={isTotal ? 'bold' : 'medium'} style={styles.text}>
-        {formatNumber(amount).replace('-', LEFT_TO_RIGHT_MINUS)}
+      <Text
+        font={isTotal ? 'bold' : 'medium'}
+        maxScale={MAX_LINE_LENGTH / amountText.length}
+        style={styles.text}>
+        {amountText}
       </Text>
     </View>
   );

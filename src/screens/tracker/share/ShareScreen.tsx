@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useRef, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {ChipScroller} from '../../../components/ChipScroller';
 import {StorageGate} from '../../../components/StorageGate';
 import {
   Banner,
   Button,
-  Chip,
   EmptyState,
   ListSection,
   Screen,
@@ -61,15 +61,17 @@ export function ShareScreen(): ReactElement {
       header={<ScreenHeader title={t('common.share')} subtitle={t('tracker.share.subtitle')} />}
       footer={footer}>
       <StorageGate requiredStores={requiredStores}>
-        <View role="radiogroup" aria-label={t('tracker.share.cardType')} style={styles.types}>
-          {CARD_TYPES.map(type => (
-            <Chip
-              key={type}
-              label={t(`tracker.share.types.${type}`)}
-              isSelected={type === cardType}
-              onPress={() => setCardType(type)}
-            />
-          ))}
+        <View style={styles.types}>
+          <ChipScroller
+            label={t('tracker.share.cardType')}
+            options={CARD_TYPES.map(type => ({
+              value: type,
+              label: t(`tracker.share.types.${type}`),
+            }))}
+            value={cardType}
+            onChange={setCardType}
+            rowStyle={styles.typeRow}
+          />
         </View>
         {card ? (
           <CardFrame ref={cardRef} type={cardType}>
@@ -116,5 +118,6 @@ function NoCardState({cardType}: {cardType: CardType}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  types: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACING.sm},
+  types: {marginHorizontal: -SPACING.lg},
+  typeRow: {justifyContent: 'center'},
 });
