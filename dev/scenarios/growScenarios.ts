@@ -69,6 +69,10 @@ function createAdhkarScenario(setName: AdhkarSetName, position: AdhkarPosition):
   };
 }
 
+function createCompanionScenario(seed: Scenario['seed']): Scenario {
+  return {seed, getAnchorText: t => t('common.done')};
+}
+
 export const GROW_SCENARIOS: Scenarios = {
   grow: {seed: seedLearner, steps: openGrow},
   'grow-ramadan': {
@@ -113,12 +117,16 @@ export const GROW_SCENARIOS: Scenarios = {
       ),
     getAnchorText: t => t('grow.learn.finishedTitle'),
   },
-  companion: {seed: seedEstablishedUser},
-  'companion-first-day': {seed: seedNewUser},
-  'companion-after-miss': {seed: context => seedUnloggedSince(context, '2027-01-08')},
-  'companion-after-absence': {seed: context => seedUnloggedSince(context, '2026-12-26')},
-  'companion-pause': {seed: seedPause},
-  'companion-eid': {now: '2027-03-08T19:00:00Z', seed: seedEstablishedUser},
+  companion: createCompanionScenario(seedEstablishedUser),
+  'companion-first-day': createCompanionScenario(seedNewUser),
+  'companion-after-miss': createCompanionScenario(context =>
+    seedUnloggedSince(context, '2027-01-08'),
+  ),
+  'companion-after-absence': createCompanionScenario(context =>
+    seedUnloggedSince(context, '2026-12-26'),
+  ),
+  'companion-pause': createCompanionScenario(seedPause),
+  'companion-eid': {...createCompanionScenario(seedEstablishedUser), now: '2027-03-08T19:00:00Z'},
   'companion-check-in': {
     seed: seedEstablishedUser,
     steps: ({t, pressControl}) => pressControl(t('companion.checkIn.open')),

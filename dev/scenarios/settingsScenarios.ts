@@ -40,6 +40,7 @@ export const SETTINGS_SCENARIOS: Scenarios = {
   'settings-method-isha-interval': {
     seed: createCalculationSeed({method: 'UmmAlQura'}),
     steps: createPressSteps('today.openSettings', 'settings.method.title'),
+    getAnchorText: t => t('settings.method.names.UmmAlQura'),
   },
   'settings-asr': {
     seed: seedNewUser,

@@ -21,6 +21,7 @@ export const TODAY_SCENARIOS: Scenarios = {
     now: '2027-06-21T14:00:00+02:00',
     timeZone: TROMSO.timeZone,
     seed: context => seedNewUser(context, TROMSO),
+    getAnchorText: t => t('today.estimated'),
   },
   'today-ramadan-night': {now: '2027-02-15T21:17:00Z', seed: seedEstablishedUser},
   'today-ramadan-suhoor': {now: '2027-02-16T04:30:00Z', seed: seedEstablishedUser},

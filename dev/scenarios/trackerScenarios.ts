@@ -87,7 +87,7 @@ export const TRACKER_SCENARIOS: Scenarios = {
     seedEstablishedUser,
     pressLabel('tracker.pause.start'),
   ),
-  'tracker-pause-end': buildTrackerScenario(seedPausedUser, pressLabel('tracker.pause.resume')),
+  'tracker-pause-end': {seed: seedPausedUser, steps: pressLabel('tracker.pause.resume')},
   'tracker-log-late': {seed: seedNewUser, steps: pressToggle('common.times.dhuhr')},
   'tracker-log-refused': {seed: seedNewUser, steps: pressToggle('common.times.isha')},
   'tracker-milestone': {
