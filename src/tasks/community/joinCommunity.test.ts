@@ -22,6 +22,12 @@ test('sends the name, the streak and the push token', async () => {
   ]);
 });
 
+test('waits for a history that is not loaded yet', async () => {
+  context.stores.prayerLogs.unload();
+  await joinCommunity(context, OPTIONS);
+  expect(listProfiles()).toMatchObject([{streak: 12}]);
+});
+
 test('does not send a hidden streak', async () => {
   await joinCommunity(context, {...OPTIONS, showsStreak: false});
   expect(listProfiles()).toMatchObject([{streak: null}]);

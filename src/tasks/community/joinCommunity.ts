@@ -3,7 +3,7 @@ import {parseDisplayName} from '../../domain/community/displayName';
 import {createMembership, type Membership} from '../../domain/community/membership';
 import type {AppContext} from '../appContext';
 import {callServer} from './callServer';
-import {findCurrentStreak} from './publishStreak';
+import {loadCurrentStreak} from './publishStreak';
 
 type JoinOptions = Pick<Membership, 'displayName' | 'showsStreak'>;
 
@@ -23,7 +23,7 @@ function startMembership(
 async function createProfile(context: AppContext, options: JoinOptions): Promise<Membership> {
   const {pushGateway, secureStorage, errorLog} = context.services;
   const displayName = parseDisplayName(options.displayName);
-  const streak = options.showsStreak ? findCurrentStreak(context) : null;
+  const streak = options.showsStreak ? await loadCurrentStreak(context) : null;
   const pushToken = await pushGateway.register();
   const {token, userId, inviteCode} = await callServer(context, api =>
     api.createProfile({displayName, streak, pushToken}),
