@@ -27,14 +27,16 @@ export const inboxPageSchema = z.object({
 });
 export type InboxPage = z.infer<typeof inboxPageSchema>;
 
-/** `messageIds` are unread messages of any page. */
+/** An id that is not on the page `inbox` counts as an unread message of a later page. */
 export function applyReadMarks(inbox: InboxPage, messageIds: string[], readAt: string): InboxPage {
+  const readIds = new Set(inbox.messages.filter(message => message.readAt).map(({id}) => id));
+  const unreadIds = messageIds.filter(id => !readIds.has(id));
   return {
     ...inbox,
     messages: inbox.messages.map(message =>
-      messageIds.includes(message.id) ? {...message, readAt} : message,
+      unreadIds.includes(message.id) ? {...message, readAt} : message,
     ),
-    unreadCount: Math.max(0, inbox.unreadCount - messageIds.length),
+    unreadCount: Math.max(0, inbox.unreadCount - unreadIds.length),
   };
 }
 
