@@ -27,7 +27,7 @@ export interface DayPeriod {
 
 const SUNSET_PHASE_LEAD_MIN = 30;
 
-function getNamedTime(calendar: PrayerCalendar, date: IsoDate, name: TimeName): NamedTime {
+export function getNamedTime(calendar: PrayerCalendar, date: IsoDate, name: TimeName): NamedTime {
   return {date, name, instant: calendar.getTimes(date)[name]};
 }
 
@@ -65,9 +65,9 @@ export function listDisplayedTimes(calendar: PrayerCalendar, now: Date): NamedTi
     return TIME_NAMES.map(name => getNamedTime(calendar, trackingDate, name));
   }
   const hasIshaStarted = calendar.getTimes(trackingDate).isha <= now;
-  const carriedNames: TimeName[] = hasIshaStarted ? ['isha'] : ['maghrib', 'isha'];
+  const previousDateNames: TimeName[] = hasIshaStarted ? ['isha'] : ['maghrib', 'isha'];
   return [
-    ...carriedNames.map(name => getNamedTime(calendar, trackingDate, name)),
+    ...previousDateNames.map(name => getNamedTime(calendar, trackingDate, name)),
     ...TIME_NAMES.map(name => getNamedTime(calendar, civilDate, name)),
   ];
 }

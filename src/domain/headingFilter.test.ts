@@ -29,18 +29,23 @@ describe.each([true, false])('with hasGyroscope %s', hasGyroscope => {
     );
   });
 
-  test('a turn across north takes the short way', () => {
-    const headings = filterSamples(
-      buildSamples({...STILL, headingDeg: 350, headingRateDegPerS: 10}),
-    );
-    expect(calculateMaxError(headings, 0)).toBeLessThan(10.1);
-    expect(headings.every(headingDeg => headingDeg >= 0 && headingDeg < 360)).toBe(true);
+  describe('in a turn from 350° to 10°', () => {
+    const samples = buildSamples({...STILL, headingDeg: 350, headingRateDegPerS: 10});
+
+    test('the heading follows the shorter arc', () => {
+      expect(calculateMaxError(filterSamples(samples), 0)).toBeLessThan(10.1);
+    });
+
+    test('the heading stays in [0, 360)', () => {
+      const headings = filterSamples(samples);
+      expect(headings.every(headingDeg => headingDeg >= 0 && headingDeg < 360)).toBe(true);
+    });
   });
 
-  test('a jolt in the first sample is averaged out within a second', () => {
+  test('an acceleration spike in the first sample is averaged out within a second', () => {
     const [first, ...rest] = buildSamples({...STILL, durationMs: 1000});
-    const jolted = {...first, accelerometer: {...first.accelerometer, x: 3}};
-    expect(calculateMaxError(filterSamples([jolted, ...rest]).slice(-1), 40)).toBeLessThan(1);
+    const spikeSample = {...first, accelerometer: {...first.accelerometer, x: 3}};
+    expect(calculateMaxError(filterSamples([spikeSample, ...rest]).slice(-1), 40)).toBeLessThan(1);
   });
 
   test.each([

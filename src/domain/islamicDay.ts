@@ -30,10 +30,10 @@ export function getIslamicDay(calendar: PrayerCalendar, now: Date): IslamicDay {
 
 /** Returns the fast in progress or beginning at the coming Fajr, or null outside Ramadan. */
 export function findRamadanFast(calendar: PrayerCalendar, now: Date): RamadanFast | null {
-  const {date, hijriDate} = getIslamicDay(calendar, now);
+  const {date, hijriDate, isNight} = getIslamicDay(calendar, now);
   if (hijriDate.month !== RAMADAN_MONTH) {
     return null;
   }
   const {suhoorEnd, maghrib} = calendar.getTimes(date);
-  return {date, suhoorEnd, iftar: maghrib, nextEvent: now < suhoorEnd ? 'suhoorEnd' : 'iftar'};
+  return {date, suhoorEnd, iftar: maghrib, nextEvent: isNight ? 'suhoorEnd' : 'iftar'};
 }

@@ -19,3 +19,10 @@ export function getNextSlot({date, prayer}: PrayerSlot): PrayerSlot {
   const nextPrayer = PRAYERS[PRAYERS.indexOf(prayer) + 1];
   return nextPrayer ? {date, prayer: nextPrayer} : {date: shiftDate(date, 1), prayer: 'fajr'};
 }
+
+export function getPreviousSlot({date, prayer}: PrayerSlot): PrayerSlot {
+  const previousPrayer = PRAYERS[PRAYERS.indexOf(prayer) - 1];
+  return previousPrayer
+    ? {date, prayer: previousPrayer}
+    : {date: shiftDate(date, -1), prayer: 'isha'};
+}

@@ -1,6 +1,6 @@
 import {shallow} from 'zustand/vanilla/shallow';
 import {createStore, type StoreApi} from 'zustand/vanilla';
-import type {Unsubscribe} from '../services/subscription';
+import {combineSubscriptions, type Unsubscribe} from '../services/subscription';
 
 interface Observable {
   subscribe: (listener: () => void) => Unsubscribe;
@@ -13,16 +13,16 @@ export function subscribeToInputs<Inputs>(
   listener: (inputs: Inputs) => void,
 ): Unsubscribe {
   let previousInputs = selectInputs();
-  const subscriptions = sources.map(source =>
-    source.subscribe(() => {
-      const inputs = selectInputs();
-      if (!shallow(inputs, previousInputs)) {
-        previousInputs = inputs;
-        listener(inputs);
-      }
-    }),
-  );
-  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+
+  function handleChange(): void {
+    const inputs = selectInputs();
+    if (!shallow(inputs, previousInputs)) {
+      previousInputs = inputs;
+      listener(inputs);
+    }
+  }
+
+  return combineSubscriptions(sources.map(source => source.subscribe(handleChange)));
 }
 
 /** Creates a store whose value is recomputed only when `selectInputs()` changes. */

@@ -3,7 +3,7 @@ import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {Services} from '../services';
 import type {SystemPreferences} from '../services/systemSettings';
 
-export interface DeviceState extends SystemPreferences {
+interface DeviceState extends SystemPreferences {
   epochSeconds: number;
   timeZone: string;
   /** True while the app is in the foreground. */

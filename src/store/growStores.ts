@@ -1,32 +1,28 @@
 import {z} from 'zod';
-import {adhkarSessionSchema} from '../domain/grow/adhkar';
-import {challengeCompletionSchema} from '../domain/grow/challenges';
+import {adhkarSessionSchema, type AdhkarSession} from '../domain/grow/adhkar';
+import {challengeCompletionSchema, type ChallengeCompletion} from '../domain/grow/challenges';
 import {lessonProgressSchema, type LessonProgress} from '../domain/grow/lessonPath';
-import {savedItemSchema} from '../domain/grow/savedItems';
+import {savedItemSchema, type SavedItem} from '../domain/grow/savedItems';
 import {createPersistedStore, type PersistedStore} from './persistedStore';
 import type {Persistence} from './persistence';
 
-export const savedItemsSchema = z.array(savedItemSchema);
-export const challengeCompletionsSchema = z.array(challengeCompletionSchema);
-export const adhkarSessionsSchema = z.array(adhkarSessionSchema);
-
 export interface GrowStores {
-  savedItems: PersistedStore<z.infer<typeof savedItemsSchema>>;
-  challengeCompletions: PersistedStore<z.infer<typeof challengeCompletionsSchema>>;
+  savedItems: PersistedStore<SavedItem[]>;
+  challengeCompletions: PersistedStore<ChallengeCompletion[]>;
   lessonProgress: PersistedStore<LessonProgress>;
-  adhkarSessions: PersistedStore<z.infer<typeof adhkarSessionsSchema>>;
+  adhkarSessions: PersistedStore<AdhkarSession[]>;
 }
 
 export function createGrowStores(persistence: Persistence): GrowStores {
   return {
     savedItems: createPersistedStore(persistence, {
       key: 'savedItems',
-      schema: savedItemsSchema,
+      schema: z.array(savedItemSchema),
       defaultData: [],
     }),
     challengeCompletions: createPersistedStore(persistence, {
       key: 'challengeCompletions',
-      schema: challengeCompletionsSchema,
+      schema: z.array(challengeCompletionSchema),
       defaultData: [],
     }),
     lessonProgress: createPersistedStore(persistence, {
@@ -36,7 +32,7 @@ export function createGrowStores(persistence: Persistence): GrowStores {
     }),
     adhkarSessions: createPersistedStore(persistence, {
       key: 'adhkarSessions',
-      schema: adhkarSessionsSchema,
+      schema: z.array(adhkarSessionSchema),
       defaultData: [],
     }),
   };

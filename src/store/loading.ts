@@ -1,5 +1,5 @@
-import {shiftMonth, toIsoMonth} from '../domain/calendarDate';
 import {fromUnixTime} from 'date-fns/fromUnixTime';
+import {shiftMonth, toIsoMonth} from '../domain/calendarDate';
 import type {Stores} from '.';
 import type {LoadableStore} from './persistedStore';
 

@@ -14,6 +14,10 @@ beforeEach(async () => {
 test('recent months load without the older ones', async () => {
   await store.loadSince('2026-12');
   expect(Object.keys(store.getState().logsByMonth)).toEqual(['2026-12', '2027-01']);
+});
+
+test('the status stays loading while older months are unread', async () => {
+  await store.loadSince('2026-12');
   expect(store.getState().status).toBe('loading');
 });
 

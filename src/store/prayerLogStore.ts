@@ -12,7 +12,7 @@ import type {Persistence} from './persistence';
 
 const KEY_PREFIX = 'prayerLogs/';
 
-export interface PrayerLogState {
+interface PrayerLogState {
   /** `ready` once the whole history is loaded. */
   status: LoadStatus;
   logsByMonth: LogsByMonth;
@@ -29,7 +29,7 @@ export interface PrayerLogStore
   updateDay: (date: IsoDate, getNextLogs: (logs: DayLogs) => DayLogs) => boolean;
 }
 
-export function isMonthLoaded({unreadMonths}: PrayerLogState, month: IsoMonth): boolean {
+function isMonthLoaded({unreadMonths}: PrayerLogState, month: IsoMonth): boolean {
   return unreadMonths !== null && !unreadMonths.includes(month);
 }
 

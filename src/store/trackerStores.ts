@@ -6,7 +6,7 @@ import {createPersistedStore, type PersistedStore} from './persistedStore';
 import type {Persistence} from './persistence';
 import {createPrayerLogStore, type PrayerLogStore} from './prayerLogStore';
 
-export const trackingSchema = z.object({
+const trackingSchema = z.object({
   /** The first prayer that can count as missed; null before onboarding. */
   trackingStart: prayerSlotSchema.nullable(),
   pauses: z.array(trackingPauseSchema),

@@ -1,4 +1,4 @@
-import type {Unsubscribe} from '../services/subscription';
+import {combineSubscriptions, type Unsubscribe} from '../services/subscription';
 import {registerAlertHandlers} from './alerts/registerAlertHandlers';
 import {startNotificationSync} from './alerts/startNotificationSync';
 import type {AppContext} from './appContext';
@@ -16,12 +16,11 @@ export function registerBackgroundHandlers(context: AppContext): void {
 
 /** Starts the tasks that run while an onboarded user has the app open. */
 export function startSyncTasks(context: AppContext): Unsubscribe {
-  const subscriptions = [
+  return combineSubscriptions([
     startLocationSync(context),
     startNotificationSync(context),
     startWidgetSync(context),
     startCommunitySync(context),
     startLessonSync(context),
-  ];
-  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  ]);
 }

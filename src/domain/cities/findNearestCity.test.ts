@@ -1,7 +1,7 @@
 import {findNearestCity} from '.';
 
 describe('findNearestCity', () => {
-  it.each([
+  test.each([
     ['Trafalgar Square', 'London', 51.508, -0.128],
     ['Islington', 'London', 51.536, -0.103],
     ['Times Square', 'New York', 40.758, -73.985],
@@ -12,7 +12,7 @@ describe('findNearestCity', () => {
     expect(findNearestCity({latitude, longitude}).name).toBe(name);
   });
 
-  it.each([
+  test.each([
     ['Giza', 30.01, 31.2],
     ['Sharjah', 25.35, 55.39],
     ['Dearborn', 42.32, -83.18],
@@ -21,7 +21,7 @@ describe('findNearestCity', () => {
     expect(findNearestCity({latitude, longitude}).name).toBe(name);
   });
 
-  it.each([
+  test.each([
     ['Windsor', 'America/Toronto', 42.3149, -83.0364],
     ['Detroit', 'America/Detroit', 42.3314, -83.0458],
     ['Singapore', 'Asia/Singapore', 1.436, 103.786],
@@ -30,18 +30,18 @@ describe('findNearestCity', () => {
     expect(findNearestCity({latitude, longitude}, timeZone).name).toBe(name);
   });
 
-  it('ignores a preferred zone whose cities are much further away', () => {
+  test('ignores a preferred zone whose cities are much further away', () => {
     expect(findNearestCity({latitude: 50.95, longitude: 1.86}, 'Europe/London').name).toBe(
       'Calais',
     );
   });
 
-  it('returns a city up to 50 km away', () => {
+  test('returns a city up to 50 km away', () => {
     expect(findNearestCity({latitude: -24.14, longitude: 133.88}).name).toBe('Alice Springs');
     expect(findNearestCity({latitude: -24.16, longitude: 133.88})).toBeNull();
   });
 
-  it.each([90, -90])('returns null at latitude %d', latitude => {
+  test.each([90, -90])('returns null at latitude %d', latitude => {
     expect(findNearestCity({latitude, longitude: 0})).toBeNull();
   });
 });

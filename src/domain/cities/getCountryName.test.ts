@@ -5,7 +5,7 @@ jest.mock('./cities.generated.json', () => {
 });
 
 describe('getCountryName, without the city table', () => {
-  it.each([
+  test.each([
     ['GB', 'en', 'United Kingdom'],
     ['EG', 'ar', 'مصر'],
     ['PS', 'en', 'Palestine'],
@@ -14,7 +14,7 @@ describe('getCountryName, without the city table', () => {
     expect(getCountryName(countryCode, language)).toBe(name);
   });
 
-  it('returns an unknown code unchanged', () => {
+  test('returns an unknown code unchanged', () => {
     expect(getCountryName('ZZ', 'en')).toBe('ZZ');
   });
 });

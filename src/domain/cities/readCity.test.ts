@@ -9,12 +9,12 @@ const cityCount = table.latitudeColumn.length / INTEGER_WIDTH;
 const cities = Array.from({length: cityCount}, (_, id) => readCity(table, id));
 
 describe('the generated city table', () => {
-  it('gives each city a zone that the time zone picker lists', () => {
+  test('gives each city a zone that the time zone picker lists', () => {
     const zoneNames = new Set(searchTimeZones('').map(option => option.timeZone));
     expect(cities.filter(city => !zoneNames.has(city.timeZone))).toEqual([]);
   });
 
-  it('has only cities that can be saved as a location', () => {
+  test('has only cities that can be saved as a location', () => {
     const invalidCities = cities.filter(city => {
       const location = {...city, cityLabel: city.name, cityLabelAr: city.nameAr, source: 'manual'};
       return !savedLocationSchema.safeParse(location).success;
@@ -22,18 +22,18 @@ describe('the generated city table', () => {
     expect(invalidCities).toEqual([]);
   });
 
-  it('names every city in Latin script', () => {
+  test('names every city in Latin script', () => {
     expect(cities.filter(city => !/[a-z]/i.test(city.name.normalize('NFD')))).toEqual([]);
   });
 
-  it.each(['name', 'nameAr'])('indexes every tenth city by its %s', field => {
+  test.each(['name', 'nameAr'])('indexes every tenth city by its %s', field => {
     const missingCities = cities
       .filter(city => city.id % 10 === 0 && city[field] !== null)
       .filter(city => !searchCities(city[field]).some(result => result.id === city.id));
     expect(missingCities).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['Astrakhan', 'Europe/Astrakhan'],
     ['Ciudad Juárez', 'America/Ciudad_Juarez'],
     ['Punta Arenas', 'America/Punta_Arenas'],
@@ -42,7 +42,7 @@ describe('the generated city table', () => {
     expect(searchCities(name)[0].timeZone).toBe(timeZone);
   });
 
-  it('rejects an ID past the last city', () => {
+  test('rejects an ID past the last city', () => {
     expect(() => readCity(table, cityCount)).toThrow(RangeError);
   });
 });

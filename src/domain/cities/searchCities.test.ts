@@ -6,7 +6,7 @@ function findFirstLabel(query) {
 }
 
 describe('searchCities', () => {
-  it('returns the names, position and time zone of a city', () => {
+  test('returns the names, position and time zone of a city', () => {
     expect(searchCities('makkah')[0]).toEqual({
       id: expect.any(Number),
       name: 'Makkah',
@@ -19,7 +19,7 @@ describe('searchCities', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['Mecca', 'Makkah, SA'],
     ['Medina', 'Madinah, SA'],
     ['al-Quds', 'Jerusalem (Al-Quds), IL'],
@@ -31,7 +31,7 @@ describe('searchCities', () => {
     expect(findFirstLabel(query)).toBe(label);
   });
 
-  it.each([
+  test.each([
     ['sao paulo', 'São Paulo, BR'],
     ['İSTANBUL', 'Istanbul, TR'],
     ['tromso', 'Tromsø, NO'],
@@ -40,7 +40,7 @@ describe('searchCities', () => {
     expect(findFirstLabel(query)).toBe(label);
   });
 
-  it.each([
+  test.each([
     ['winston salem', 'Winston-Salem, US'],
     [' newyork ', 'New York, US'],
     ["Sana'a", 'Sanaa, YE'],
@@ -49,7 +49,7 @@ describe('searchCities', () => {
     expect(findFirstLabel(query)).toBe(label);
   });
 
-  it.each([
+  test.each([
     ['مكة', 'Makkah, SA'],
     ['مكه', 'Makkah, SA'],
     ['مَكَّة', 'Makkah, SA'],
@@ -60,15 +60,15 @@ describe('searchCities', () => {
     expect(findFirstLabel(query)).toBe(label);
   });
 
-  it('finds a name without its article', () => {
+  test('finds a name without its article', () => {
     expect(findFirstLabel('رياض')).toBe('Riyadh, SA');
   });
 
-  it('finds a name by a later word', () => {
+  test('finds a name by a later word', () => {
     expect(findFirstLabel('lumpur')).toBe('Kuala Lumpur, MY');
   });
 
-  it.each([
+  test.each([
     ['london canada', 'London, CA'],
     ['london ont', 'London, CA'],
     ['Birmingham, US', 'Birmingham, US'],
@@ -79,29 +79,29 @@ describe('searchCities', () => {
     expect(findFirstLabel(query)).toBe(label);
   });
 
-  it('offers the largest city for a country name', () => {
+  test('offers the largest city for a country name', () => {
     expect(findFirstLabel('egypt')).toBe('Cairo, EG');
   });
 
-  it('ranks the larger of two namesakes first', () => {
+  test('ranks the larger of two cities with the same name first', () => {
     expect(findFirstLabel('birmingham')).toBe('Birmingham, GB');
   });
 
-  it('ranks an exact name above a larger partial match', () => {
+  test('ranks an exact name above a larger partial match', () => {
     expect(findFirstLabel('york')).toBe('York, GB');
   });
 
-  it('caps the results at 30 distinct cities', () => {
+  test('caps the results at 30 distinct cities', () => {
     const ids = searchCities('s').map(city => city.id);
     expect(ids).toHaveLength(30);
     expect(new Set(ids).size).toBe(30);
   });
 
-  it.each(['', '  ', ';:', '.*', 'zzzz', 'london zzzz'])('returns nothing for %j', query => {
+  test.each(['', '  ', ';:', '.*', 'zzzz', 'london zzzz'])('returns nothing for %j', query => {
     expect(searchCities(query)).toEqual([]);
   });
 
-  it('accepts at most 100 characters', () => {
+  test('accepts at most 100 characters', () => {
     expect(findFirstLabel('london'.padEnd(100))).toBe('London, GB');
     expect(searchCities('london'.padEnd(101))).toEqual([]);
   });

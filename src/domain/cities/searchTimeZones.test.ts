@@ -6,7 +6,7 @@ function searchZoneNames(query) {
 }
 
 describe('searchTimeZones', () => {
-  it('names a zone in both languages', () => {
+  test('names a zone in both languages', () => {
     expect(searchTimeZones('riyadh')[0]).toEqual({
       timeZone: 'Asia/Riyadh',
       cityName: {en: 'Riyadh', ar: 'الرياض'},
@@ -14,7 +14,7 @@ describe('searchTimeZones', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['America/New_York', 'America/New_York'],
     ['los ang', 'America/Los_Angeles'],
     ['makkah', 'Asia/Riyadh'],
@@ -26,21 +26,21 @@ describe('searchTimeZones', () => {
     expect(searchZoneNames(query)[0]).toBe(timeZone);
   });
 
-  it('lists every zone for a blank query, most populous first', () => {
+  test('lists every zone for a blank query, most populous first', () => {
     const zoneNames = searchZoneNames(' ');
     expect(zoneNames.length).toBeGreaterThan(400);
     expect(zoneNames.slice(0, 2).sort()).toEqual(['Asia/Kolkata', 'Asia/Shanghai']);
   });
 
-  it('lists only zones in the offset table', () => {
+  test('lists only zones in the offset table', () => {
     expect(searchZoneNames('').filter(timeZone => !isKnownTimeZone(timeZone))).toEqual([]);
   });
 
-  it.each(['Asia/Calcutta', 'Europe/Kiev', 'US/Eastern'])('omits the legacy alias %s', alias => {
+  test.each(['Asia/Calcutta', 'Europe/Kiev', 'US/Eastern'])('omits the legacy alias %s', alias => {
     expect(searchZoneNames('')).not.toContain(alias);
   });
 
-  it.each(['zzzz', '???'])('returns nothing for %j', query => {
+  test.each(['zzzz', '???'])('returns nothing for %j', query => {
     expect(searchTimeZones(query)).toEqual([]);
   });
 });

@@ -1,10 +1,10 @@
+import {isMutedByPause} from '../alerts/alertMode';
 import {PRAYERS} from '../prayer';
 import type {PrayerCalendar} from '../prayerCalendar';
 import {compareSlots, getNextSlot, type PrayerSlot} from '../prayerSlot';
 import {getSlotEnd} from '../prayerTimeline';
 import {getDayLogs} from '../tracker/prayerLog';
 import {getPrayerStatus, type TrackerHistory} from '../tracker/prayerStatus';
-import {findPause} from '../tracker/trackingPause';
 import type {Friend} from './friend';
 import type {Message} from './message';
 
@@ -49,6 +49,5 @@ export function shouldNotifyOfNudge(
 ): boolean {
   const isPast = now >= getSlotEnd(calendar, slot);
   const isLogged = getDayLogs(history.logsByMonth, slot.date)[slot.prayer] !== undefined;
-  const isMuted = findPause(history.pauses, slot)?.mutesAlerts ?? false;
-  return !isPast && !isLogged && !isMuted;
+  return !isPast && !isLogged && !isMutedByPause(history.pauses, slot);
 }

@@ -7,7 +7,7 @@ import {isNearPrayerTime, isStreakPublishDue} from './requestTiming';
 const calendar = createTestCalendar();
 const {isha, suhoorEnd} = calendar.getTimes('2027-01-09');
 
-function checkMinutesAfterIsha(elapsedMin, jitter, alertOffsetMin = 0) {
+function isNearAfterIsha(elapsedMin, jitter, alertOffsetMin = 0) {
   const prayers = mapPrayers(() => ({mode: 'adhan', offsetMin: alertOffsetMin}));
   const alertSettings = {...DEFAULT_ALERT_SETTINGS, prayers};
   return isNearPrayerTime(calendar, addMinutes(isha, elapsedMin), {alertSettings, jitter});
@@ -25,12 +25,12 @@ test.each([
 ])(
   'with jitter %d, being %d minutes after a prayer counts as near: %s',
   (jitter, elapsedMin, expected) => {
-    expect(checkMinutesAfterIsha(elapsedMin, jitter)).toBe(expected);
+    expect(isNearAfterIsha(elapsedMin, jitter)).toBe(expected);
   },
 );
 
 test.each([-30, 30])('an alert with an offset of %d minutes counts as near', offsetMin => {
-  expect(checkMinutesAfterIsha(offsetMin, 0.5, offsetMin)).toBe(true);
+  expect(isNearAfterIsha(offsetMin, 0.5, offsetMin)).toBe(true);
 });
 
 test('the Suhoor reminder counts as near', () => {

@@ -2,7 +2,7 @@ import {loadCheckIns} from '../../content/loaders';
 import {findContent} from '../../content/lookup';
 import type {Dua, Feeling, LocalizedText, Verse} from '../../content/types';
 import {toEpochDay, type IsoDate} from '../calendarDate';
-import {getCyclicEntry} from '../grow/dailyContent';
+import {getCyclicEntry} from '../getCyclicEntry';
 
 interface CheckInResponse {
   passage: Verse | Dua;

@@ -71,7 +71,7 @@ test.each([
   expect(selectGreetingAt(SATURDAY_ASR, {logs: {[date]: ['fajr']}}).kind).toBe(expectedKind);
 });
 
-test('a prayer marked missed lights no pane and suggests the next prayer', () => {
+test('a prayer marked missed is neither prayed nor due', () => {
   const greeting = selectGreetingAt(SATURDAY_ASR, {
     startDate: '2027-01-08',
     logs: {'2027-01-09': ['asr']},
@@ -106,7 +106,7 @@ test.each([
   expect(selectGreetingAt(instant).suggestedSlot.prayer).toBe(expectedPrayer);
 });
 
-test('the lantern stays full between midnight and Fajr', () => {
+test('prayedCount stays 5 between midnight and Fajr', () => {
   expect(
     selectGreetingAt('2027-01-10T00:30:00Z', {logs: {'2027-01-09': PRAYERS}}).prayedCount,
   ).toBe(5);

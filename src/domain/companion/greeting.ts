@@ -1,11 +1,11 @@
 import {isFriday, listDates, shiftDate, toEpochDay} from '../calendarDate';
-import {getCyclicEntry} from '../grow/dailyContent';
+import {getCyclicEntry} from '../getCyclicEntry';
 import {isTrackingPaused} from '../grow/isTrackingPaused';
 import {RAMADAN_MONTH} from '../hijri';
 import {getIslamicDay, type IslamicDay} from '../islamicDay';
 import {PRAYERS} from '../prayer';
 import type {PrayerCalendar} from '../prayerCalendar';
-import {compareSlots, getNextSlot, type PrayerSlot} from '../prayerSlot';
+import {compareSlots, getNextSlot, getPreviousSlot, type PrayerSlot} from '../prayerSlot';
 import {getSlotEnd} from '../prayerTimeline';
 import {
   getPrayerStatus,
@@ -41,12 +41,10 @@ function isAfterAbsence(history: TrackerHistory): boolean {
 
 /** True if the current prayer is marked missed, or both it and its predecessor are unprayed. */
 function isAfterMiss(history: TrackerHistory): boolean {
-  const {date, prayer} = history.currentSlot;
-  const statuses = [shiftDate(date, -1), date].flatMap(day => listDayStatuses(history, day));
-  const [previousStatus, currentStatus] = statuses.slice(
-    PRAYERS.length + PRAYERS.indexOf(prayer) - 1,
-  );
-  const isPreviousTracked = compareSlots(history.currentSlot, history.trackingStart) > 0;
+  const {currentSlot, trackingStart} = history;
+  const currentStatus = getPrayerStatus(history, currentSlot);
+  const previousStatus = getPrayerStatus(history, getPreviousSlot(currentSlot));
+  const isPreviousTracked = compareSlots(currentSlot, trackingStart) > 0;
   const isPreviousUnprayed =
     previousStatus === 'missed' || (previousStatus === 'due' && isPreviousTracked);
   return currentStatus === 'missed' || (currentStatus === 'due' && isPreviousUnprayed);

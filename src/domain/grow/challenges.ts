@@ -3,8 +3,9 @@ import {loadChallenges, loadRamadanChallenges} from '../../content/loaders';
 import {findContent} from '../../content/lookup';
 import type {Challenge} from '../../content/types';
 import type {IsoDate} from '../calendarDate';
+import {getCyclicEntry} from '../getCyclicEntry';
 import {convertToHijriDate, RAMADAN_MONTH} from '../hijri';
-import {getCyclicEntry, selectDailyEntry} from './dailyContent';
+import {selectDailyEntry} from './dailyContent';
 
 export const challengeCompletionSchema = z.object({
   /** The tracking date, which has at most one completion. */

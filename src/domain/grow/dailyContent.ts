@@ -3,21 +3,13 @@ import {parseISO} from 'date-fns/parseISO';
 import {loadDuas, loadHadith, loadReminders, loadVerses} from '../../content/loaders';
 import type {Dua, Hadith, Reminder, Verse} from '../../content/types';
 import type {IsoDate} from '../calendarDate';
+import {getCyclicEntry} from '../getCyclicEntry';
 
 interface DailySelection {
   verse: Verse;
   hadith: Hadith;
   dua: Dua;
   reminder: Reminder;
-}
-
-/** Returns the entry at `index` modulo the length of `entries`. */
-export function getCyclicEntry<Entry>(entries: readonly Entry[], index: number): Entry {
-  const entry = entries[index % entries.length];
-  if (entry === undefined) {
-    throw new RangeError(`No entry at index ${index} of a list of length ${entries.length}`);
-  }
-  return entry;
 }
 
 export function selectDailyEntry<Entry>(entries: Entry[], date: IsoDate): Entry {

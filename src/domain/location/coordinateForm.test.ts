@@ -1,4 +1,4 @@
-import {createManualLocation, validateCoordinateForm} from '.';
+import {validateCoordinateForm} from '.';
 
 const CLOCK = {now: new Date('2027-07-01T12:00:00Z'), timeZone: 'Europe/London', utcOffsetMin: 60};
 
@@ -60,20 +60,5 @@ describe('validateCoordinateForm', () => {
   test('limits the name to 80 characters', () => {
     expect(validateForm({name: 'a'.repeat(80)}).errors.name).toBeUndefined();
     expect(validateForm({name: 'a'.repeat(81)}).errors.name).toBe('tooLong');
-  });
-});
-
-describe('createManualLocation', () => {
-  const position = {latitude: 21.42, longitude: 39.83, timeZone: 'Asia/Riyadh'};
-
-  test("takes the nearest city's label for a blank name", () => {
-    expect(createManualLocation(position, ' ').cityLabel).toBe('Makkah');
-  });
-
-  test('uses a given name in both languages', () => {
-    expect(createManualLocation(position, ' Home ')).toMatchObject({
-      cityLabel: 'Home',
-      cityLabelAr: null,
-    });
   });
 });

@@ -1,11 +1,11 @@
 import {parseAmount} from '.';
 
 describe('parseAmount', () => {
-  it('reads a comma as grouping when the decimal separator is the point', () => {
+  test('reads a comma as grouping when the decimal separator is the point', () => {
     expect(parseAmount('40,000', '.')).toEqual({status: 'valid', value: '40000'});
   });
 
-  it.each([
+  test.each([
     ['87.480', '.'],
     ['87.480', ','],
     ['87,480', ','],
@@ -18,20 +18,20 @@ describe('parseAmount', () => {
     });
   });
 
-  it('reads a comma after a leading zero as decimal when the decimal separator is the point', () => {
+  test('reads a comma after a leading zero as decimal when the decimal separator is the point', () => {
     expect(parseAmount('0,825', '.')).toEqual({status: 'valid', value: '0.825'});
   });
 
-  it('distinguishes blank text from zero', () => {
+  test('distinguishes blank text from zero', () => {
     expect(parseAmount('', '.')).toEqual({status: 'empty'});
     expect(parseAmount('0', '.')).toEqual({status: 'valid', value: '0'});
   });
 
-  it.each(['-5', '−0.01', '-40.000'])('rejects the negative amount %j', text => {
+  test.each(['-5', '−0.01', '-40.000'])('rejects the negative amount %j', text => {
     expect(parseAmount(text, '.')).toEqual({status: 'invalid', reason: 'negative'});
   });
 
-  it('accepts at most 15 integer digits', () => {
+  test('accepts at most 15 integer digits', () => {
     expect(parseAmount('999,999,999,999,999.99', '.').status).toBe('valid');
     expect(parseAmount('1000000000000000', '.')).toEqual({status: 'invalid', reason: 'tooLarge'});
   });

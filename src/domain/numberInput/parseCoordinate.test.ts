@@ -1,7 +1,7 @@
 import {parseLatitude, parseLongitude} from '.';
 
 describe('parseLatitude', () => {
-  it.each([
+  test.each([
     ['51,5', 51.5],
     ['51,507', 51.507],
     ['21.422', 21.422],
@@ -10,7 +10,7 @@ describe('parseLatitude', () => {
     expect(parseLatitude(text)).toEqual({status: 'valid', value});
   });
 
-  it.each([
+  test.each([
     ['−33.87', -33.87],
     ['+33.87°', 33.87],
     ['33.87° S', -33.87],
@@ -22,11 +22,11 @@ describe('parseLatitude', () => {
     expect(parseLatitude(text)).toEqual({status: 'valid', value});
   });
 
-  it.each([90, -90])('accepts the pole at %d', value => {
+  test.each([90, -90])('accepts the pole at %d', value => {
     expect(parseLatitude(String(value))).toEqual({status: 'valid', value});
   });
 
-  it.each([
+  test.each([
     ['90.001', 'outOfRange'],
     ['-90.001', 'outOfRange'],
     ['51.5 E', 'wrongHemisphere'],
@@ -39,30 +39,30 @@ describe('parseLatitude', () => {
     expect(parseLatitude(text)).toEqual({status: 'invalid', reason});
   });
 
-  it('rejects oversized text', () => {
+  test('rejects oversized text', () => {
     expect(parseLatitude('١'.repeat(1e6))).toEqual({status: 'invalid', reason: 'tooLong'});
   });
 
-  it('treats blank text as empty', () => {
+  test('treats blank text as empty', () => {
     expect(parseLatitude(' ')).toEqual({status: 'empty'});
   });
 });
 
 describe('parseLongitude', () => {
-  it('reads west as negative', () => {
+  test('reads west as negative', () => {
     expect(parseLongitude('0,1278° W')).toEqual({status: 'valid', value: -0.1278});
   });
 
-  it('accepts at most 180 degrees', () => {
+  test('accepts at most 180 degrees', () => {
     expect(parseLongitude('180 E')).toEqual({status: 'valid', value: 180});
     expect(parseLongitude('180.001')).toEqual({status: 'invalid', reason: 'outOfRange'});
   });
 
-  it('rejects a latitude hemisphere', () => {
+  test('rejects a latitude hemisphere', () => {
     expect(parseLongitude('51.5 N')).toEqual({status: 'invalid', reason: 'wrongHemisphere'});
   });
 
-  it('does not read an exponent as east', () => {
+  test('does not read an exponent as east', () => {
     expect(parseLongitude('1e2')).toEqual({status: 'invalid', reason: 'notANumber'});
   });
 });

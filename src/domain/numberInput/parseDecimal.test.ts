@@ -2,11 +2,11 @@ import fc from 'fast-check';
 import {parseDecimal} from './parseDecimal';
 
 describe('parseDecimal', () => {
-  it.each(['', '   ', '\u200F'])('treats %j as empty', text => {
+  test.each(['', '   ', '\u200F'])('treats %j as empty', text => {
     expect(parseDecimal(text)).toEqual({status: 'empty'});
   });
 
-  it.each([
+  test.each([
     ['10,000.50', '10000.5'],
     ['10.000,50', '10000.5'],
     ['10 000', '10000'],
@@ -21,7 +21,7 @@ describe('parseDecimal', () => {
     expect(parseDecimal(text)).toEqual({status: 'valid', value});
   });
 
-  it.each([
+  test.each([
     ['0,8', '0.8'],
     ['0.825', '0.825'],
     ['0,825', '0.825'],
@@ -33,7 +33,7 @@ describe('parseDecimal', () => {
     expect(parseDecimal(text)).toEqual({status: 'valid', value});
   });
 
-  it.each([
+  test.each([
     ['١٠٠٠٠', '10000'],
     ['۱۰۰۰۰', '10000'],
     ['٨٧٫٤٨٠', '87.48'],
@@ -44,16 +44,16 @@ describe('parseDecimal', () => {
     expect(parseDecimal(text)).toEqual({status: 'valid', value});
   });
 
-  it('ignores direction marks in pasted text', () => {
+  test('ignores direction marks in pasted text', () => {
     expect(parseDecimal('\u2067\u061C-١٢\u200F\u2069')).toEqual({status: 'valid', value: '-12'});
   });
 
-  it('keeps digits that a float would round', () => {
+  test('keeps digits that a float would round', () => {
     const value = '12345678901234567.89';
     expect(parseDecimal(value)).toEqual({status: 'valid', value});
   });
 
-  it.each([
+  test.each([
     ['007.50', '7.5'],
     ['-0.0', '0'],
     ['+5', '5'],
@@ -61,7 +61,7 @@ describe('parseDecimal', () => {
     expect(parseDecimal(text)).toEqual({status: 'valid', value});
   });
 
-  it.each([
+  test.each([
     ['40,000', '40000', '40'],
     ['87.480', '87480', '87.48'],
     ['1500.000', '1500000', '1500'],
@@ -69,14 +69,14 @@ describe('parseDecimal', () => {
     expect(parseDecimal(text)).toEqual({status: 'ambiguous', groupedValue, decimalValue});
   });
 
-  it.each(['1e5', '12abc', '0x10', 'Infinity', '.', '-', '--5', '5-'])(
+  test.each(['1e5', '12abc', '0x10', 'Infinity', '.', '-', '--5', '5-'])(
     'rejects %j as not a number',
     text => {
       expect(parseDecimal(text)).toEqual({status: 'invalid', reason: 'notANumber'});
     },
   );
 
-  it.each([
+  test.each([
     '1,2,3',
     '1..2',
     '10 00',
@@ -89,12 +89,12 @@ describe('parseDecimal', () => {
     expect(parseDecimal(text)).toEqual({status: 'invalid', reason: 'malformedGrouping'});
   });
 
-  it('accepts at most 40 characters', () => {
+  test('accepts at most 40 characters', () => {
     expect(parseDecimal('1'.repeat(40)).status).toBe('valid');
     expect(parseDecimal('1'.repeat(41))).toEqual({status: 'invalid', reason: 'tooLong'});
   });
 
-  it.each(['en-US', 'en-IN', 'de-DE', 'de-CH', 'fr-FR', 'sv-SE', 'ar-EG', 'fa-IR'])(
+  test.each(['en-US', 'en-IN', 'de-DE', 'de-CH', 'fr-FR', 'sv-SE', 'ar-EG', 'fa-IR'])(
     'reads back any number formatted for %s',
     locale => {
       const formatter = new Intl.NumberFormat(locale, {minimumFractionDigits: 2});

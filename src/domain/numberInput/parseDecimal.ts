@@ -7,8 +7,11 @@ export const MAX_NUMBER_TEXT_LENGTH = 40;
 const DECIMAL_SEPARATORS = ['.', ',', '\u066B'];
 const SEPARATOR_PATTERN = /[., '’\u066B\u066C]/g;
 
+/** Such as "1,000,000", with one separator throughout. */
 const THOUSANDS_GROUPING = /^[1-9]\d{0,2}([^\d\u066B])(\d{3}\1)*\d{3}$/;
+/** Such as "10,00,000". */
 const INDIAN_GROUPING = /^[1-9]\d?([^\d\u066B])(\d{2}\1)+\d{3}$/;
+/** Such as "40,000", which is 40000 or 40 depending on the locale. */
 const AMBIGUOUS_GROUPING = /^[1-9]\d*[.,]\d{3}$/;
 
 function formatDecimal(sign: string, integerText: string, fractionDigits: string): string {

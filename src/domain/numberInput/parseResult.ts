@@ -1,4 +1,4 @@
-export type InvalidNumberReason =
+type InvalidNumberReason =
   | 'notANumber'
   | 'malformedGrouping'
   | 'tooLong'

@@ -3,7 +3,7 @@ import {parseWholeNumber} from '.';
 const RANGE = {min: 1, max: 9999};
 
 describe('parseWholeNumber', () => {
-  it.each([
+  test.each([
     ['1', 1],
     ['٣٣', 33],
     ['1.000', 1000],
@@ -12,7 +12,7 @@ describe('parseWholeNumber', () => {
     expect(parseWholeNumber(text, RANGE)).toEqual({status: 'valid', value});
   });
 
-  it.each([
+  test.each([
     ['0', 'outOfRange'],
     ['-3', 'outOfRange'],
     ['10000', 'outOfRange'],
@@ -22,7 +22,7 @@ describe('parseWholeNumber', () => {
     expect(parseWholeNumber(text, RANGE)).toEqual({status: 'invalid', reason});
   });
 
-  it('treats blank text as empty', () => {
+  test('treats blank text as empty', () => {
     expect(parseWholeNumber('', RANGE)).toEqual({status: 'empty'});
   });
 });

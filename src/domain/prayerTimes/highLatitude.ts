@@ -38,7 +38,11 @@ function getNightPortion(rule: HighLatitudeRule, angleDeg: number): number {
 }
 
 /** Returns `time` if it is in [`start`, `end`), and otherwise the midpoint of that range. */
-function repairTime(time: EpochMinutes, start: EpochMinutes, end: EpochMinutes): EpochMinutes {
+function getTimeOrMidpoint(
+  time: EpochMinutes,
+  start: EpochMinutes,
+  end: EpochMinutes,
+): EpochMinutes {
   return time >= start && time < end ? time : (start + end) / 2;
 }
 
@@ -65,11 +69,11 @@ export function applyHighLatitudeRule(
   }
 
   const fajr = sunrise - limitTwilightMin(sunrise - events.fajr, sunrise - dayStart, fajrAngleDeg);
-  const asr = repairTime(events.asr, dhuhr, sunset);
+  const asr = getTimeOrMidpoint(events.asr, dhuhr, sunset);
   if (ishaDefinition.kind === 'interval') {
     return {...events, fajr, asr};
   }
   const isha =
     sunset + limitTwilightMin(events.isha - sunset, dayEnd - sunset, ishaDefinition.angleDeg);
-  return {...events, fajr, asr, maghrib: repairTime(events.maghrib, sunset, isha), isha};
+  return {...events, fajr, asr, maghrib: getTimeOrMidpoint(events.maghrib, sunset, isha), isha};
 }

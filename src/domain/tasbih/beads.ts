@@ -18,9 +18,10 @@ export interface Bead {
 export function listBeads(counter: CounterValues): Bead[] {
   const {countInRound, isRoundComplete} = getRoundProgress(counter);
   const beadCount = counter.target <= MAX_BEAD_COUNT ? counter.target : STANDARD_BEAD_COUNT;
-  const slotsPerBead = Math.floor(MAX_BEAD_COUNT / beadCount);
-  const slotCount = beadCount * slotsPerBead;
-  const currentIndex = (Math.ceil((countInRound * beadCount) / counter.target) - 1) * slotsPerBead;
+  const positionsPerBead = Math.floor(MAX_BEAD_COUNT / beadCount);
+  const positionCount = beadCount * positionsPerBead;
+  const countedBeadCount = Math.ceil((countInRound * beadCount) / counter.target);
+  const currentIndex = (countedBeadCount - 1) * positionsPerBead;
 
   function getStatus(index: number): BeadStatus {
     if (isRoundComplete) {
@@ -32,9 +33,9 @@ export function listBeads(counter: CounterValues): Bead[] {
     return index < currentIndex ? 'counted' : 'pending';
   }
 
-  return Array.from({length: slotCount}, (_, index) => ({
-    angleDeg: (360 * index) / slotCount,
+  return Array.from({length: positionCount}, (_, index) => ({
+    angleDeg: (360 * index) / positionCount,
     status: getStatus(index),
-    isSpacer: index % slotsPerBead !== 0,
+    isSpacer: index % positionsPerBead !== 0,
   }));
 }

@@ -46,8 +46,11 @@ export function updateCounter(state: TasbihState, changes: Partial<TasbihCounter
 
 /** Removing the active counter activates the initial phrase. */
 export function removeCounter(state: TasbihState, phraseId: string): TasbihState {
-  const {activePhraseId} = state.activePhraseId === phraseId ? INITIAL_TASBIH_STATE : state;
-  return {activePhraseId, counters: state.counters.filter(counter => counter.id !== phraseId)};
+  const isActive = state.activePhraseId === phraseId;
+  return {
+    activePhraseId: isActive ? INITIAL_TASBIH_STATE.activePhraseId : state.activePhraseId,
+    counters: state.counters.filter(counter => counter.id !== phraseId),
+  };
 }
 
 export function getRoundProgress({count, target}: CounterValues): RoundProgress {

@@ -1,10 +1,9 @@
+import {daysInWeek} from 'date-fns/constants';
 import {z} from 'zod';
 import {shiftDate, toIsoMonth, type IsoDate, type IsoMonth} from '../calendarDate';
 import type {PrayerCalendar} from '../prayerCalendar';
 import {targetSchema} from './counter';
 import {phraseNameSchema} from './phrase';
-
-const RECENT_DAY_COUNT = 7;
 
 export const tasbihSessionSchema = z.object({
   id: z.string(),
@@ -64,7 +63,7 @@ export function calculateTotals(
 
   return {
     today: sumCountsSince(today),
-    lastSevenDays: sumCountsSince(shiftDate(today, 1 - RECENT_DAY_COUNT)),
+    lastSevenDays: sumCountsSince(shiftDate(today, 1 - daysInWeek)),
     allTime: sumCounts(sessions),
   };
 }

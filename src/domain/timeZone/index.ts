@@ -12,7 +12,8 @@ export function isKnownTimeZone(timeZone: string): boolean {
  * bundled table lacks the zone. Outside 2020–2050 the nearest tabulated offset applies.
  */
 export function findUtcOffsetMin(timeZone: string, instant: Date): number | null {
-  const rule = table.rules[RULE_INDEX_BY_ZONE.get(timeZone) ?? -1];
+  const ruleIndex = RULE_INDEX_BY_ZONE.get(timeZone);
+  const rule = ruleIndex === undefined ? undefined : table.rules[ruleIndex];
   if (!rule) {
     return null;
   }

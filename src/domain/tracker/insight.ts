@@ -2,9 +2,9 @@ import {PRAYERS, type Prayer} from '../prayer';
 import {calculateOnTimePercent, countStatuses} from './rates';
 import type {TrackedDay} from './trackedDays';
 
-/** `value` is a number of days for `improvement`, a percentage for `strength`, and else of prayers. */
 export interface Insight {
   type: 'improvement' | 'allOnTime' | 'strength' | 'prayedCount' | 'noPrayers';
+  /** Days for `improvement`, percent for `strength`, and otherwise a count of prayers. */
   value: number;
   prayer?: Prayer;
 }
@@ -19,7 +19,7 @@ function findBestPrayer(
   getValue: (prayer: Prayer) => number,
 ): Insight | null {
   const best = PRAYERS.map(prayer => ({type, prayer, value: getValue(prayer)})).reduce(
-    (leader, candidate) => (candidate.value > leader.value ? candidate : leader),
+    (maximum, candidate) => (candidate.value > maximum.value ? candidate : maximum),
   );
   return best.value >= minValue ? best : null;
 }

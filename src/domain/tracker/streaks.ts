@@ -23,6 +23,7 @@ export function calculateStreaks(history: TrackerHistory): Streaks {
   const streaks: Streaks = {...NO_CURRENT_STREAK, best: 0};
   for (let month = firstMonth; month <= lastMonth; month = shiftMonth(month, 1)) {
     listMonthRuns(history, month).forEach((run, index) => {
+      // Each run after the month's first follows a day that broke the streak.
       if (index > 0) {
         Object.assign(streaks, NO_CURRENT_STREAK);
       }

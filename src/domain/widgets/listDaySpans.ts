@@ -1,5 +1,5 @@
 import {listDates, shiftDate, type IsoDate} from '../calendarDate';
-import type {NamedTime} from '../dayPeriod';
+import {getNamedTime, type NamedTime} from '../dayPeriod';
 import {TIME_NAMES} from '../prayer';
 import type {PrayerCalendar} from '../prayerCalendar';
 import {getDayStartMs} from './getDayStartMs';
@@ -19,9 +19,7 @@ interface DaySpans {
 }
 
 function listSpansBetweenTimes(calendar: PrayerCalendar, dates: IsoDate[]): Span[] {
-  const times = dates.flatMap(date =>
-    TIME_NAMES.map(name => ({date, name, instant: calendar.getTimes(date)[name]})),
-  );
+  const times = dates.flatMap(date => TIME_NAMES.map(name => getNamedTime(calendar, date, name)));
   return times.flatMap((latestTime, index) => {
     const nextTime = times[index + 1];
     const nextPrayer = nextTime?.name === 'sunrise' ? times[index + 2] : nextTime;

@@ -30,7 +30,7 @@ export interface WidgetEntry {
   nextIndex: number;
 }
 
-export interface WidgetLabels {
+interface WidgetLabels {
   city: string;
   nextPrayer: string;
   prayed: string;

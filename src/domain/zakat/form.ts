@@ -1,7 +1,7 @@
 import {parseAmount, type DecimalParseResult} from '../numberInput';
 import {METALS, ZAKAT_FIELDS, type Metal, type ZakatField, type ZakatFigures} from './figures';
 
-/** The only fraction length that can also be read as a digit group. */
+/** Matches a fraction of three digits, which can also be read as a thousands group. */
 const AMBIGUOUS_DECIMAL = /^[1-9]\d*\.\d{3}$/;
 
 export interface ZakatForm {

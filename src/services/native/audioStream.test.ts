@@ -1,3 +1,4 @@
+import {setImmediate as flushPromises} from 'node:timers/promises';
 import {Platform} from 'react-native';
 import TrackPlayer, {Event, State} from 'react-native-track-player';
 import {createNativeAudioStream} from './audioStream';
@@ -41,20 +42,18 @@ beforeEach(() => createStream('ios'));
 
 afterEach(async () => {
   stream.stop();
-  await flushCommands();
+  await flushPromises();
 });
-
-const flushCommands = () => new Promise(resolve => setImmediate(resolve));
 
 async function emitEvent(event, payload) {
   const [, listener] = TrackPlayer.addEventListener.mock.calls.find(([name]) => name === event);
   listener(payload);
-  await flushCommands();
+  await flushPromises();
 }
 
 async function startPlayback() {
   stream.play(SOURCE);
-  await flushCommands();
+  await flushPromises();
   await emitEvent(Event.PlaybackState, {state: State.Playing});
 }
 
@@ -64,7 +63,7 @@ test('registers the playback service on creation', () => {
 
 test('stop before the first play leaves the player untouched', async () => {
   stream.stop();
-  await flushCommands();
+  await flushPromises();
   expect(TrackPlayer.setupPlayer).not.toHaveBeenCalled();
   expect(TrackPlayer.reset).not.toHaveBeenCalled();
 });
@@ -96,7 +95,7 @@ test('a failed setup is an error', async () => {
 test('a stop during setup runs after the pending play', async () => {
   stream.play(SOURCE);
   stream.stop();
-  await flushCommands();
+  await flushPromises();
   const [playOrder] = TrackPlayer.play.mock.invocationCallOrder;
   expect(TrackPlayer.reset.mock.invocationCallOrder[0]).toBeGreaterThan(playOrder);
 });

@@ -116,7 +116,8 @@ describe('lifecycle', () => {
 
   test('unsubscribing during the availability check stops each sensor at its first reading', async () => {
     const {emitReading, intervalByRunningSensor, onSample, subscribe} = createDevice();
-    subscribe()();
+    const unsubscribe = subscribe();
+    unsubscribe();
     await jest.advanceTimersByTimeAsync(0);
     ['Magnetometer', 'Gyroscope', 'Accelerometer'].forEach(name => emitReading(name, FIELD));
     expect(intervalByRunningSensor.size).toBe(0);
@@ -125,14 +126,16 @@ describe('lifecycle', () => {
 
   test('unsubscribing during the availability check stops a silent sensor', async () => {
     const {intervalByRunningSensor, subscribe} = createDevice();
-    subscribe()();
+    const unsubscribe = subscribe();
+    unsubscribe();
     await jest.advanceTimersByTimeAsync(2000);
     expect(intervalByRunningSensor.size).toBe(0);
   });
 
   test('a deferred stop leaves the sensors of a later subscription running', async () => {
     const {intervalByRunningSensor, subscribe} = createDevice();
-    subscribe()();
+    const unsubscribe = subscribe();
+    unsubscribe();
     subscribe();
     await jest.advanceTimersByTimeAsync(2000);
     expect(intervalByRunningSensor.size).toBe(3);

@@ -3,7 +3,7 @@ import sensors, {setUpdateIntervalForType, type SensorData} from 'react-native-s
 import {GRAVITY_M_PER_S2} from '../../domain/compass/motionSample';
 import {scaleVector, type Vector} from '../../domain/compass/vector';
 import type {MotionObserver, MotionSensors} from '../motionSensors';
-import type {Unsubscribe} from '../subscription';
+import {combineSubscriptions, type Unsubscribe} from '../subscription';
 
 /** The library's default is the fastest rate, and Android 12 refuses more than 200 Hz. */
 const UPDATE_INTERVAL_MS = 20;
@@ -68,7 +68,7 @@ function subscribeToMotion({onSample, onUnavailable}: MotionObserver): Unsubscri
     }
   }
 
-  const subscriptions = [
+  return combineSubscriptions([
     subscribeToSensor('gyroscope', reading => {
       rotationRate = reading;
     }),
@@ -81,8 +81,7 @@ function subscribeToMotion({onSample, onUnavailable}: MotionObserver): Unsubscri
     subscribeToSensor('accelerometer', reading =>
       reading ? emitSample(reading) : onUnavailable(),
     ),
-  ];
-  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  ]);
 }
 
 export function createNativeMotionSensors(): MotionSensors {

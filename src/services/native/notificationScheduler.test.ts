@@ -1,4 +1,9 @@
-import notifee, {AlarmType, EventType} from '@notifee/react-native';
+import notifee, {
+  AlarmType,
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+  EventType,
+} from '@notifee/react-native';
 import {Platform} from 'react-native';
 import {createNativeNotificationScheduler} from './notificationScheduler';
 
@@ -105,31 +110,44 @@ describe('scheduling', () => {
   });
 });
 
-test.each([
-  [
-    'android',
-    1,
-    1,
-    false,
-    {notifications: 'granted', exactAlarms: 'granted', batteryExemption: 'granted'},
-  ],
-  [
-    'android',
-    0,
-    0,
-    true,
-    {notifications: 'denied', exactAlarms: 'denied', batteryExemption: 'denied'},
-  ],
-  ['ios', -1, 1, false, {notifications: 'undetermined', exactAlarms: 'notApplicable'}],
-])(
-  'maps the permissions of %s with status %i',
-  async (platform, authorizationStatus, alarm, isOptimized, expected) => {
-    jest.replaceProperty(Platform, 'OS', platform);
+describe('permissions', () => {
+  function readPermissions({authorizationStatus, alarm, isBatteryOptimized}) {
     notifee.getNotificationSettings.mockResolvedValue({authorizationStatus, android: {alarm}});
-    notifee.isBatteryOptimizationEnabled.mockResolvedValue(isOptimized);
-    expect(await scheduler.getPermissions()).toMatchObject(expected);
-  },
-);
+    notifee.isBatteryOptimizationEnabled.mockResolvedValue(isBatteryOptimized);
+    return scheduler.getPermissions();
+  }
+
+  test.each([
+    {
+      expected: 'granted',
+      authorizationStatus: AuthorizationStatus.AUTHORIZED,
+      alarm: AndroidNotificationSetting.ENABLED,
+      isBatteryOptimized: false,
+    },
+    {
+      expected: 'denied',
+      authorizationStatus: AuthorizationStatus.DENIED,
+      alarm: AndroidNotificationSetting.DISABLED,
+      isBatteryOptimized: true,
+    },
+  ])('reports each $expected permission on Android', async ({expected, ...systemSettings}) => {
+    expect(await readPermissions(systemSettings)).toEqual({
+      notifications: expected,
+      exactAlarms: expected,
+      batteryExemption: expected,
+    });
+  });
+
+  test('reports only the notification permission on iOS', async () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    const authorizationStatus = AuthorizationStatus.NOT_DETERMINED;
+    expect(await readPermissions({authorizationStatus})).toEqual({
+      notifications: 'undetermined',
+      exactAlarms: 'notApplicable',
+      batteryExemption: 'notApplicable',
+    });
+  });
+});
 
 describe.each(['onBackgroundEvent', 'onForegroundEvent'])('%s', registrationName => {
   async function emitEvent(type, actionId) {

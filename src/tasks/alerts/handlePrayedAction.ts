@@ -11,7 +11,7 @@ interface PrayedAction {
   slot: PrayerSlot;
 }
 
-/** The app may be closed, so the reason takes the place of the alert instead of a snackbar. */
+/** The app may be closed, so a notification with `reason` replaces the alert. */
 function showLogFailure(
   {services, stores}: AppContext,
   {notificationId, slot}: PrayedAction,

@@ -59,9 +59,10 @@ describe('Prayed', () => {
     expect(findDisplayedAlert()).toBeUndefined();
   });
 
-  test('updates the widgets', async () => {
+  test('marks the prayer in the widgets', async () => {
     await pressPrayedAt('2027-01-09T16:30:00Z');
-    expect(services.widgetPublisher.getSnapshot()).not.toBeNull();
+    const [{times}] = services.widgetPublisher.getSnapshot().days;
+    expect(times.find(({name}) => name === 'Maghrib').mark).toBe('prayed');
   });
 
   test("logs the alert's own date as late 7 days on", async () => {

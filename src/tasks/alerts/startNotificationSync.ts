@@ -1,4 +1,4 @@
-import type {Unsubscribe} from '../../services/subscription';
+import {combineSubscriptions, type Unsubscribe} from '../../services/subscription';
 import {subscribeToInputs} from '../../store/derivedStore';
 import type {AppContext} from '../appContext';
 import {subscribeToForeground, subscribeToScheduleChanges} from '../triggers';
@@ -17,7 +17,7 @@ export function startNotificationSync(context: AppContext): Unsubscribe {
   }
 
   handleChange();
-  const subscriptions = [
+  return combineSubscriptions([
     subscribeToForeground(stores, handleChange),
     subscribeToScheduleChanges(stores, handleChange),
     subscribeToInputs(
@@ -25,6 +25,5 @@ export function startNotificationSync(context: AppContext): Unsubscribe {
       () => ({...alertSettings.getState(), pauses: tracking.getData().pauses}),
       handleChange,
     ),
-  ];
-  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  ]);
 }

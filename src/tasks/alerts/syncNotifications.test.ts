@@ -15,12 +15,12 @@ beforeEach(async () => {
   await syncNotifications(context);
 });
 
-function syncAt(instant) {
+function syncAtInstant(instant) {
   context.services.clock.setNow(instant);
   return syncNotifications(context);
 }
 
-function syncIn(location) {
+function syncAtLocation(location) {
   context.stores.settings.changeSettings({location});
   return syncNotifications(context);
 }
@@ -47,33 +47,33 @@ test("overlapping runs for city A, B and A leave only A's alerts", async () => {
   let lastRun;
   observeScheduling(callCount => {
     if (callCount === 10) {
-      lastRun = syncIn(LONDON);
+      lastRun = syncAtLocation(LONDON);
     }
   });
-  await syncIn(JAKARTA);
+  await syncAtLocation(JAKARTA);
   await lastRun;
   expect(scheduler.listPending()).toEqual(expected);
 });
 
 test('never exceeds 50 pending while it replaces a full Ramadan schedule', async () => {
   context.stores.alertSettings.updateData(settings => ({...settings, hasSuhoorReminder: true}));
-  await syncAt('2027-02-16T01:00:00Z');
+  await syncAtInstant('2027-02-16T01:00:00Z');
   const pendingCounts = [];
   observeScheduling(() => pendingCounts.push(scheduler.listPending().length));
-  await syncIn(JAKARTA);
+  await syncAtLocation(JAKARTA);
   expect(pendingCounts).toHaveLength(43);
   expect(Math.max(...pendingCounts)).toBeLessThanOrEqual(50);
 });
 
 test('a failure midway leaves a full week of alerts', async () => {
   observeScheduling(callCount => scheduler.setBehavior({isSchedulingFailing: callCount === 10}));
-  await expect(syncIn(JAKARTA)).rejects.toThrow('Simulated scheduling failure');
+  await expect(syncAtLocation(JAKARTA)).rejects.toThrow('Simulated scheduling failure');
   expect(scheduler.listPending()).toHaveLength(36);
 });
 
 test('an alert that is due but delayed is still delivered', async () => {
   scheduler.setBehavior({isDeliveryDelayed: true});
-  await syncAt('2027-01-09T16:14:00Z');
+  await syncAtInstant('2027-01-09T16:14:00Z');
   scheduler.setBehavior({isDeliveryDelayed: false});
   await scheduler.deliverDue();
   expect(scheduler.listDelivered()).toMatchObject([{title: 'Time for Maghrib'}]);
@@ -82,12 +82,12 @@ test('an alert that is due but delayed is still delivered', async () => {
 test('a delayed alert is cancelled if the user turns it off', async () => {
   scheduler.setBehavior({isDeliveryDelayed: true});
   setPrayerAlert(context, 'maghrib', {mode: 'off'});
-  await syncAt('2027-01-09T16:14:00Z');
+  await syncAtInstant('2027-01-09T16:14:00Z');
   expect(scheduler.listPending()[0].title).toBe('Time for Isha');
 });
 
 test('a delivered alert is not scheduled again', async () => {
-  await syncAt('2027-01-09T16:12:00Z');
+  await syncAtInstant('2027-01-09T16:12:00Z');
   expect(scheduler.listDelivered()).toHaveLength(1);
   expect(scheduler.listPending()[0].title).toBe('Time for Isha');
 });

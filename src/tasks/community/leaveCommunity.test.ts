@@ -3,7 +3,7 @@ import {seedEstablishedUser} from '../../../dev/scenarios/seeds';
 import {getIdentity, MEMBER_NAME, MEMBER_SCENARIO} from '../../../dev/scenarios/testIdentities';
 import {createTestContext} from '../../../dev/testing/testContext';
 import {joinCommunity} from './joinCommunity';
-import {forgetIdentity, leaveCommunity} from './leaveCommunity';
+import {deleteLocalIdentity, leaveCommunity} from './leaveCommunity';
 import {syncCommunity} from './syncCommunity';
 
 const NO_IDENTITY = {token: null, membership: null, isSessionExpired: false};
@@ -39,8 +39,8 @@ describe('as a member', () => {
     expect(await readIdentity(context)).toEqual(NO_IDENTITY);
   });
 
-  test('forgetting clears the identity without a request', async () => {
-    await forgetIdentity(context);
+  test('a local deletion clears the identity without a request', async () => {
+    await deleteLocalIdentity(context);
     expect(await readIdentity(context)).toEqual(NO_IDENTITY);
     expect(communityApi.requests.getState()).toEqual([]);
   });
@@ -48,12 +48,12 @@ describe('as a member', () => {
   test.each([
     ['a response', accounts => accounts],
     ['a 401', () => []],
-  ])('%s that arrives after forgetting writes nothing', async (_name, filterAccounts) => {
+  ])('%s that arrives after a local deletion writes nothing', async (_name, filterAccounts) => {
     communityApi.database.accounts = filterAccounts(communityApi.database.accounts);
     const releaseResponses = communityApi.holdResponses();
     const sync = syncCommunity(context);
     await flushPromises();
-    await forgetIdentity(context);
+    await deleteLocalIdentity(context);
     await context.stores.persistence.eraseDocuments();
 
     releaseResponses();

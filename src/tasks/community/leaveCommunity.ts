@@ -42,7 +42,7 @@ export function leaveCommunity(context: AppContext): Promise<'deleted' | 'unreac
 }
 
 /** Deletes the token and the cached lists without a request. The remote profile remains. */
-export function forgetIdentity(context: AppContext): Promise<void> {
+export function deleteLocalIdentity(context: AppContext): Promise<void> {
   return context.stores.communityMutexes.identity.runExclusive(() =>
     clearIdentity(context, {isSessionExpired: false}),
   );

@@ -2,7 +2,7 @@ import {MEMBER_SCENARIO} from '../../../dev/scenarios/testIdentities';
 import {createTestContext} from '../../../dev/testing/testContext';
 import {startDeviceSync} from '../deviceSync';
 import {logPrayer} from '../tracker/logPrayer';
-import {forgetIdentity} from './leaveCommunity';
+import {deleteLocalIdentity} from './leaveCommunity';
 import {registerInboxFetch} from './registerInboxFetch';
 import {startCommunitySync} from './startCommunitySync';
 
@@ -57,7 +57,7 @@ describe.each([
   });
 
   test('sends nothing without a membership', async () => {
-    await forgetIdentity(context);
+    await deleteLocalIdentity(context);
     expect(await collectRequests(runTrigger)).toEqual([]);
   });
 });
@@ -82,6 +82,6 @@ test('completing the day adds no request to the periodic fetch', async () => {
 });
 
 test('the background fetch ends with the membership', async () => {
-  await forgetIdentity(context);
+  await deleteLocalIdentity(context);
   expect(services.backgroundFetch.isScheduled()).toBe(false);
 });

@@ -1,4 +1,4 @@
-import type {Unsubscribe} from '../../services/subscription';
+import {combineSubscriptions, type Unsubscribe} from '../../services/subscription';
 import {subscribeToInputs} from '../../store/derivedStore';
 import type {AppContext} from '../appContext';
 import {subscribeToForeground} from '../triggers';
@@ -18,16 +18,13 @@ function startTriggers(context: AppContext): Unsubscribe {
   syncInForeground();
   backgroundFetch.start(() => syncInBackground(context)).catch(errorLog.recordError);
   const pollTimer = setInterval(syncInForeground, POLL_INTERVAL_MS);
-  const subscriptions = [
+  return combineSubscriptions([
     subscribeToForeground(context.stores, syncInForeground),
     networkMonitor.subscribe(syncInForeground),
-    // The server times a push, so skipping one would let it probe for the prayer times.
+    // Never skipped: the server chooses when to push, so a missing fetch would reveal a prayer time.
     pushGateway.onMessage(() => void syncCommunity(context)),
-  ];
-  return () => {
-    clearInterval(pollTimer);
-    subscriptions.forEach(unsubscribe => unsubscribe());
-  };
+    () => clearInterval(pollTimer),
+  ]);
 }
 
 /** Keeps the lists current for as long as the user is a member. */

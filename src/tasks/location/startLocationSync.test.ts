@@ -1,12 +1,9 @@
+import {setImmediate as flushPromises} from 'node:timers/promises';
 import {POSITIONS} from '../../../dev/fakes/locationProvider';
 import {LONDON, OSLO} from '../../../dev/scenarios/locations';
 import {seedNewUser} from '../../../dev/scenarios/seeds';
 import {createTestContext} from '../../../dev/testing/testContext';
 import {startLocationSync} from './startLocationSync';
-
-function flushPromises() {
-  return new Promise(resolve => setImmediate(resolve));
-}
 
 async function startSync({source = 'gps', position = POSITIONS.London} = {}) {
   const context = await createTestContext({
@@ -87,7 +84,7 @@ test('keeps the location silently when there is no fix', async () => {
   expect(context.stores.snackbar.getState().snackbar).toBeNull();
 });
 
-test("catches up when the device's zone does", async () => {
+test("updates the location's zone when the device's zone changes", async () => {
   const context = await startSync({position: POSITIONS.Calais});
   expect(getLocation(context).timeZone).toBe('Europe/London');
   context.services.clock.setTimeZone('Europe/Paris');

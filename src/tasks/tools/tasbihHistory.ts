@@ -3,7 +3,7 @@ import {getCounter} from '../../domain/tasbih/counter';
 import {addSession, removeSession, type TasbihSession} from '../../domain/tasbih/history';
 import type {TasbihPhrase} from '../../domain/tasbih/phrase';
 import type {AppContext} from '../appContext';
-import {showUndoSnackbar} from './showUndoSnackbar';
+import {showUndoSnackbar} from '../showUndoSnackbar';
 import {changeCounter} from './tasbihCounter';
 
 /**
@@ -31,7 +31,10 @@ export async function saveCount(context: AppContext, phrase: TasbihPhrase): Prom
 }
 
 export function deleteSession(context: AppContext, session: TasbihSession): void {
+  const {t} = context.stores.locale.getState();
   const {updateData} = context.stores.tasbihHistory;
   updateData(history => removeSession(history, session));
-  showUndoSnackbar(context, () => updateData(history => addSession(history, session)));
+  showUndoSnackbar(context, t('tools.deleted'), () =>
+    updateData(history => addSession(history, session)),
+  );
 }

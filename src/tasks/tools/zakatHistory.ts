@@ -2,7 +2,7 @@ import uuid from 'react-native-uuid';
 import {calculateZakat} from '../../domain/zakat/calculateZakat';
 import type {ZakatCalculation, ZakatFigures} from '../../domain/zakat/figures';
 import type {AppContext} from '../appContext';
-import {showUndoSnackbar} from './showUndoSnackbar';
+import {showUndoSnackbar} from '../showUndoSnackbar';
 
 /** Returns false if the history is not loaded. */
 export function saveCalculation({services, stores}: AppContext, figures: ZakatFigures): boolean {
@@ -20,7 +20,10 @@ export function saveCalculation({services, stores}: AppContext, figures: ZakatFi
 }
 
 export function deleteCalculation(context: AppContext, calculation: ZakatCalculation): void {
+  const {t} = context.stores.locale.getState();
   const {updateData} = context.stores.zakatHistory;
   updateData(history => history.filter(({id}) => id !== calculation.id));
-  showUndoSnackbar(context, () => updateData(history => [calculation, ...history]));
+  showUndoSnackbar(context, t('tools.deleted'), () =>
+    updateData(history => [calculation, ...history]),
+  );
 }

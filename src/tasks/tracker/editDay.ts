@@ -3,6 +3,7 @@ import type {PrayerSlot} from '../../domain/prayerSlot';
 import {isSlotEditable, listUnloggedSlots} from '../../domain/tracker/editWindow';
 import type {LogStatus} from '../../domain/tracker/prayerLog';
 import type {AppContext} from '../appContext';
+import {showUndoSnackbar} from '../showUndoSnackbar';
 import {getTrackerHistory} from './getTrackerHistory';
 import {findLog, writeLog, writeStatus} from './writeLog';
 
@@ -27,10 +28,8 @@ export function removeLog(context: AppContext, slot: PrayerSlot): void {
   const {t, formatTimeName} = context.stores.locale.getState();
   writeLog(context, slot, null);
   context.services.haptics.playPulse('light');
-  context.stores.snackbar.showSnackbar({
-    message: t('tracker.log.removed', {prayer: formatTimeName(slot.prayer, slot.date)}),
-    action: {label: t('common.undo'), onPress: () => writeLog(context, slot, log)},
-  });
+  const message = t('tracker.log.removed', {prayer: formatTimeName(slot.prayer, slot.date)});
+  showUndoSnackbar(context, message, () => writeLog(context, slot, log));
 }
 
 export function markRestOnTime(context: AppContext, date: IsoDate): void {

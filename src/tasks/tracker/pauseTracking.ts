@@ -2,6 +2,7 @@ import uuid from 'react-native-uuid';
 import type {PrayerSlot} from '../../domain/prayerSlot';
 import {upsertPause, type TrackingPause} from '../../domain/tracker/trackingPause';
 import type {AppContext} from '../appContext';
+import {showUndoSnackbar} from '../showUndoSnackbar';
 
 export function savePause({stores}: AppContext, pause: TrackingPause): void {
   stores.tracking.updateData(tracking => ({
@@ -17,9 +18,9 @@ export function startPause(context: AppContext, start: PrayerSlot, mutesAlerts: 
 /** Removes `pause` and offers Undo. */
 export function removePause(context: AppContext, pause: TrackingPause): void {
   const {t} = context.stores.locale.getState();
-  savePause(context, {...pause, end: pause.start});
-  context.stores.snackbar.showSnackbar({
-    message: t('tracker.pause.removed'),
-    action: {label: t('common.undo'), onPress: () => savePause(context, pause)},
-  });
+  context.stores.tracking.updateData(tracking => ({
+    ...tracking,
+    pauses: tracking.pauses.filter(({id}) => id !== pause.id),
+  }));
+  showUndoSnackbar(context, t('tracker.pause.removed'), () => savePause(context, pause));
 }

@@ -18,9 +18,13 @@ function getSnackbar() {
   return context.stores.snackbar.getState().snackbar;
 }
 
-test('a tap logs the current prayer on time, with a haptic pulse', () => {
+test('a tap logs the current prayer on time', () => {
   togglePrayer(context, ASR);
   expect(findLog(context, ASR).status).toBe('onTime');
+});
+
+test('a tap that logs a prayer plays the success pulse', () => {
+  togglePrayer(context, ASR);
   expect(context.services.haptics.pulses.getState()).toEqual(['success']);
 });
 

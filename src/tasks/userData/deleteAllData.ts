@@ -1,7 +1,7 @@
 import {eraseAllStores} from '../../store/loading';
 import {syncNotifications} from '../alerts/syncNotifications';
 import type {AppContext} from '../appContext';
-import {forgetIdentity, leaveCommunity} from '../community/leaveCommunity';
+import {deleteLocalIdentity, leaveCommunity} from '../community/leaveCommunity';
 import {syncWidgets} from '../widgets/syncWidgets';
 
 type DeletionStepName = 'audio' | 'keychain' | 'storage' | 'files' | 'alerts' | 'widgets';
@@ -22,12 +22,12 @@ function stopAudio({services}: AppContext): void {
 }
 
 /**
- * `forgetIdentity` writes a document, so it precedes the storage. Alerts and widgets mirror the
- * stored settings, so they follow it.
+ * `deleteLocalIdentity` writes a document, so it runs before `storage`. Alerts and widgets are
+ * derived from the stored settings, so they run after it.
  */
 const DELETION_STEPS: DeletionStep[] = [
   {name: 'audio', run: stopAudio},
-  {name: 'keychain', run: forgetIdentity},
+  {name: 'keychain', run: deleteLocalIdentity},
   {name: 'storage', run: ({stores}) => eraseAllStores(stores)},
   {name: 'files', run: ({services}) => services.documentStore.clearCachedFiles()},
   {name: 'alerts', run: syncNotifications},

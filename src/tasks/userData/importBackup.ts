@@ -75,9 +75,11 @@ function mergeTrackerRecords(stores: Stores, backup: Backup, target: ImportTarge
 /** A milestone that the merged streak reaches was not earned by a prayer logged just now. */
 function dismissImportedMilestone(context: AppContext): void {
   const history = getTrackerHistory(context);
+  if (!history) {
+    return;
+  }
   context.stores.celebration.updateData(latest => {
-    const next =
-      history && getNextCelebration(latest, calculateStreaks(history), history.currentSlot.date);
+    const next = getNextCelebration(latest, calculateStreaks(history), history.currentSlot.date);
     return next && next !== latest ? {...next, isDismissed: true} : latest;
   });
 }

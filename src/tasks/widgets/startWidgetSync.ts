@@ -1,4 +1,4 @@
-import type {Unsubscribe} from '../../services/subscription';
+import {combineSubscriptions, type Unsubscribe} from '../../services/subscription';
 import {subscribeToInputs} from '../../store/derivedStore';
 import type {AppContext} from '../appContext';
 import {reportFailure} from '../reportFailure';
@@ -39,14 +39,11 @@ export function startWidgetSync(context: AppContext): Unsubscribe {
   }
 
   scheduleSync();
-  const subscriptions = [
+  return combineSubscriptions([
     subscribeToForeground(stores, scheduleSync),
     subscribeToScheduleChanges(stores, scheduleSync),
     subscribeToInputs([prayerLogs], () => [prayerLogs.getState().logsByMonth], scheduleSync),
     device.subscribe(flushIfInactive),
-  ];
-  return () => {
-    clearTimeout(timer);
-    subscriptions.forEach(unsubscribe => unsubscribe());
-  };
+    () => clearTimeout(timer),
+  ]);
 }
