@@ -58,8 +58,10 @@ describe('scheduling', () => {
     });
   });
 
-  test('uses WorkManager for an inexact trigger', async () => {
-    expect((await scheduleAlert({}, false)).trigger.alarmManager).toBeUndefined();
+  test('uses an inexact alarm that is allowed while idle for an inexact trigger', async () => {
+    expect((await scheduleAlert({}, false)).trigger.alarmManager).toEqual({
+      type: AlarmType.SET_AND_ALLOW_WHILE_IDLE,
+    });
   });
 
   test('expires on Android two days after delivery', async () => {

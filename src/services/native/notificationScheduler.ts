@@ -59,9 +59,10 @@ async function scheduleNotification(
   await notifee.createTriggerNotification(toNotifeeNotification(notification), {
     type: TriggerType.TIMESTAMP,
     timestamp: triggerMs,
-    // Without the exact-alarm permission Notifee drops every AlarmManager trigger, inexact types
-    // included, and reports success. Omitting the option selects WorkManager.
-    alarmManager: isExact ? {type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE} : undefined,
+    // Without the exact-alarm permission Notifee drops an exact trigger and reports success.
+    alarmManager: {
+      type: isExact ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE : AlarmType.SET_AND_ALLOW_WHILE_IDLE,
+    },
   });
 }
 
