@@ -1,5 +1,5 @@
 import {useContext, type ReactElement} from 'react';
-import {StatusBar, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 import {StorageFailureBanner} from './components/StorageFailureBanner';
@@ -27,20 +27,15 @@ export function AppShell(): ReactElement {
   const isOnboarded = useStore(stores.settings, state => state.data.onboarded);
   const snackbarOffset = isOnboarded ? SNACKBAR_OFFSET : ONBOARDING_SNACKBAR_OFFSET;
   return (
-    <>
-      <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
-      <View style={[styles.shell, {direction, backgroundColor}]}>
-        <DeletionDialogHost>
-          <StorageGate
-            requiredStores={[stores.settings]}
-            failureView={<UnreadableSettingsScreen />}>
-            <RootNavigator />
-            <StorageFailureBanner />
-          </StorageGate>
-        </DeletionDialogHost>
-        <SnackbarHost position={{bottom: insets.bottom + snackbarOffset}} />
-      </View>
-    </>
+    <View style={[styles.shell, {direction, backgroundColor}]}>
+      <DeletionDialogHost>
+        <StorageGate requiredStores={[stores.settings]} failureView={<UnreadableSettingsScreen />}>
+          <RootNavigator />
+          <StorageFailureBanner />
+        </StorageGate>
+      </DeletionDialogHost>
+      <SnackbarHost position={{bottom: insets.bottom + snackbarOffset}} />
+    </View>
   );
 }
 

@@ -8,13 +8,15 @@ import type {OnboardingRoutes} from '../screens/onboarding/onboardingRoutes';
 import {SoundStep} from '../screens/onboarding/SoundStep';
 import {WelcomeScreen} from '../screens/onboarding/WelcomeScreen';
 import {MethodScreen} from '../screens/settings/MethodScreen';
+import {HERO_OPTIONS, useStackOptions} from './stackOptions';
 
 const Stack = createNativeStackNavigator<OnboardingRoutes>();
 
 export function OnboardingNavigator(): ReactElement {
+  const stackOptions = useStackOptions();
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
-      <Stack.Screen name="Welcome" component={WelcomeScreen} />
+    <Stack.Navigator screenOptions={stackOptions}>
+      <Stack.Screen name="Welcome" component={WelcomeScreen} options={HERO_OPTIONS} />
       <Stack.Screen name="LocationStep" component={LocationStep} />
       <Stack.Screen name="ManualLocationStep" component={ManualLocationStep} />
       <Stack.Screen name="CalculationStep" component={CalculationStep} />

@@ -17,8 +17,7 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator
       tabBar={props => <TabBar {...props} />}
       screenOptions={{headerShown: false, freezeOnBlur: true}}>
-      {/* Today must render once more after it loses focus, to release the status bar style. */}
-      <Tab.Screen name="Today" component={TodayScreen} options={{freezeOnBlur: false}} />
+      <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Tracker" component={TrackerScreen} />
       <Tab.Screen name="Grow" component={GrowScreen} />
       <Tab.Screen name="Tools" component={ToolsScreen} />

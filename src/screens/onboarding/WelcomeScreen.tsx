@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {HeroStatusBar} from '../../components/HeroStatusBar';
 import {Button, IconTile, Text} from '../../components/ui';
 import {useAppContext} from '../../hooks/useAppContext';
 import {useLocale} from '../../hooks/useLocale';
@@ -23,7 +22,6 @@ export function WelcomeScreen({navigation}: StepProps<'Welcome'>): ReactElement 
   const otherLanguage = language === 'ar' ? 'en' : 'ar';
   return (
     <>
-      <HeroStatusBar />
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <WelcomeHero />
         <View style={[styles.column, styles.features]}>

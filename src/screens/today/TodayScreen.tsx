@@ -7,7 +7,6 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {HeroStatusBar} from '../../components/HeroStatusBar';
 import {Banner} from '../../components/ui';
 import {getDayPeriod, listDisplayedTimes} from '../../domain/dayPeriod';
 import {findRamadanFast} from '../../domain/islamicDay';
@@ -41,7 +40,6 @@ export function TodayScreen(): ReactElement {
 
   return (
     <>
-      <HeroStatusBar />
       <Animated.ScrollView bounces={false} onScroll={handleScroll}>
         <TodayHero period={period} fast={fast} rowCount={times.length} />
         <View style={styles.content}>
