@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../../../components/ui';
-import {SPACING} from '../../../theme';
+import {SPACING, TEXT_VARIANTS} from '../../../theme';
 import {useNumberFormat} from '../useNumberFormat';
 
 /** Keeps a minus sign on the left of its digits in a right-to-left paragraph. */
@@ -18,6 +18,7 @@ interface AmountRowProps {
 export function AmountRow({label, amount, isTotal = false}: AmountRowProps): ReactElement {
   const {formatNumber} = useNumberFormat();
   const amountText = formatNumber(amount).replace('-', LEFT_TO_RIGHT_MINUS);
+  const maxScale = Math.min(TEXT_VARIANTS.body.maxScale, MAX_LINE_LENGTH / amountText.length);
   return (
     <View accessible style={styles.row}>
       <Text
@@ -26,10 +27,7 @@ export function AmountRow({label, amount, isTotal = false}: AmountRowProps): Rea
         style={styles.text}>
         {label}
       </Text>
-      <Text
-        font={isTotal ? 'bold' : 'medium'}
-        maxScale={MAX_LINE_LENGTH / amountText.length}
-        style={styles.text}>
+      <Text font={isTotal ? 'bold' : 'medium'} maxScale={maxScale} style={styles.text}>
         {amountText}
       </Text>
     </View>
