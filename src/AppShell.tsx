@@ -30,8 +30,8 @@ export function AppShell(): ReactElement {
     <View style={[styles.shell, {direction, backgroundColor}]}>
       <DeletionDialogHost>
         <StorageGate requiredStores={[stores.settings]} failureView={<UnreadableSettingsScreen />}>
-          <RootNavigator />
           <StorageFailureBanner />
+          <RootNavigator />
         </StorageGate>
       </DeletionDialogHost>
       <SnackbarHost position={{bottom: insets.bottom + snackbarOffset}} />

@@ -1,15 +1,15 @@
 import {useState, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 import {useAppContext} from '../hooks/useAppContext';
 import {useLoadStatus} from '../hooks/useLoadStatus';
 import {useLocale} from '../hooks/useLocale';
 import {listLoadableStores, retryStorage} from '../store/loading';
-import {SPACING} from '../theme';
+import {createThemedStyles, SPACING} from '../theme';
 import {Banner} from './ui';
 
-/** Floats above every screen while a read or write has failed. */
+/** Sits above every screen while a read or write has failed. */
 export function StorageFailureBanner(): ReactElement | null {
   const {t} = useLocale();
   const {stores} = useAppContext();
@@ -29,13 +29,15 @@ interface RetryBannerProps {
 
 function RetryBanner({message, onRetry}: RetryBannerProps): ReactElement | null {
   const {t} = useLocale();
+  const styles = useStyles();
   const {top} = useSafeAreaInsets();
   const [isDismissed, setIsDismissed] = useState(false);
   if (isDismissed) {
     return null;
   }
+  // The negative margin covers the screen's own top inset, which the banner has taken over.
   return (
-    <View role="alert" style={[styles.floating, {top}]}>
+    <View role="alert" style={[styles.container, {paddingTop: top, marginBottom: -top}]}>
       <Banner
         tone="error"
         icon="database-alert-outline"
@@ -47,6 +49,6 @@ function RetryBanner({message, onRetry}: RetryBannerProps): ReactElement | null 
   );
 }
 
-const styles = StyleSheet.create({
-  floating: {position: 'absolute', width: '100%', padding: SPACING.sm},
-});
+const useStyles = createThemedStyles(colors => ({
+  container: {zIndex: 1, padding: SPACING.sm, backgroundColor: colors.background},
+}));

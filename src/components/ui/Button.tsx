@@ -61,7 +61,7 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  touchTarget: {minHeight: SIZE.touchTarget, justifyContent: 'center'},
+  touchTarget: {minWidth: SIZE.touchTarget, minHeight: SIZE.touchTarget, justifyContent: 'center'},
   pill: {
     minHeight: SIZE.button,
     flexDirection: 'row',

@@ -1,10 +1,12 @@
 import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {useLocale} from '../../hooks/useLocale';
 import {createThemedStyles, RADIUS, SPACING} from '../../theme';
 import {Button} from './Button';
 import {Overlay} from './Overlay';
 import {Text} from './Text';
+
+const MIN_HEIGHT_FOR_ILLUSTRATION = 660;
 
 interface DialogProps {
   title: string;
@@ -28,11 +30,12 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const styles = useStyles();
   const {t} = useLocale();
+  const hasRoomForIllustration = useWindowDimensions().height >= MIN_HEIGHT_FOR_ILLUSTRATION;
   return (
     <Overlay alignment="center" onClose={onClose}>
       <View style={styles.dialog}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          {illustration}
+          {hasRoomForIllustration && illustration}
           <Text role="heading" variant="headline" isCentered>
             {title}
           </Text>

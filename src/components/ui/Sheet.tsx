@@ -115,5 +115,10 @@ const useStyles = createThemedStyles(colors => ({
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.lg,
   },
-  footer: {gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.md},
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xl,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+  },
 }));

@@ -13,7 +13,7 @@ const CONTROL_VARIANTS = {
   accent: {content: 'onAccent', fill: 'accent'},
   accentTonal: {content: 'accentText', fill: 'accentTint'},
   danger: {content: 'error', fill: 'errorTint'},
-  outlined: {content: 'text', fill: 'surface', border: 'border'},
+  outlined: {content: 'text', fill: 'surface', border: 'controlBorder'},
   onHero: {content: 'onHero', fill: 'heroTint'},
   text: {content: 'primary'},
   muted: {content: 'textMuted'},
