@@ -25,8 +25,8 @@ const TIME_ICONS: Record<TimeName, IconName> = {
 
 const MAX_TEXT_SCALE = 1.5;
 const TOGGLE_WIDTH = 52;
-/** Window width, divided by the font scale, below which a row has no room for its icon. */
-const MIN_WIDTH_FOR_ICON = 340;
+/** Window width, divided by the font scale, below which a row omits its icon and its Now badge. */
+const MIN_REGULAR_WIDTH = 340;
 
 interface PrayerRowProps {
   time: NamedTime;
@@ -42,6 +42,10 @@ function useTimeColumnWidth(): number {
   return (uses24HourClock ? 50 : 76) * Math.min(useFontScale(), MAX_TEXT_SCALE);
 }
 
+function useIsNarrowRow(): boolean {
+  return useWindowDimensions().width / useFontScale() < MIN_REGULAR_WIDTH;
+}
+
 export function PrayerRow({time, slot, tag, isCurrent, onOpenAlert}: PrayerRowProps): ReactElement {
   const styles = useStyles();
   const {t, formatTime, formatTimeName} = useLocale();
@@ -49,6 +53,7 @@ export function PrayerRow({time, slot, tag, isCurrent, onOpenAlert}: PrayerRowPr
   const name = formatTimeName(time.name, time.date);
   const clockTime = formatTime(time.instant, usePrayerCalendar());
   const timeColumnWidth = useTimeColumnWidth();
+  const isBadgeOmitted = useIsNarrowRow() && tag === 'now';
   const isOfPreviousDate = tag === 'lastNight' || tag === 'tonight';
   const tagLabel = tag && t(`today.tags.${tag}`);
 
@@ -63,7 +68,7 @@ export function PrayerRow({time, slot, tag, isCurrent, onOpenAlert}: PrayerRowPr
           <Text size={17} font={isCurrent ? 'bold' : 'medium'} maxScale={MAX_TEXT_SCALE}>
             {name}
           </Text>
-          {tagLabel !== null && (
+          {tagLabel !== null && !isBadgeOmitted && (
             <Badge label={tagLabel} variant={isCurrent ? 'primary' : 'accentTonal'} />
           )}
         </View>
@@ -105,8 +110,7 @@ export function SunriseRow({time}: {time: NamedTime}): ReactElement {
 }
 
 function TimeIcon({name, color}: {name: TimeName; color: ColorName}): ReactElement | null {
-  const hasRoom = useWindowDimensions().width / useFontScale() >= MIN_WIDTH_FOR_ICON;
-  return hasRoom ? <Icon name={TIME_ICONS[name]} color={color} /> : null;
+  return useIsNarrowRow() ? null : <Icon name={TIME_ICONS[name]} color={color} />;
 }
 
 const useStyles = createThemedStyles(colors => ({
