@@ -7,7 +7,12 @@ import {startCheckpoints} from './database/checkpoints.js';
 import {openDatabase} from './database/open.js';
 import {MAX_REQUEST_BODY_BYTES} from './domain/limits.js';
 import {requireAuthentication} from './plugins/authentication.js';
-import {handleError, handleUnknownRoute} from './plugins/errorHandler.js';
+import {
+  formatSchemaErrors,
+  handleClientError,
+  handleError,
+  handleUnknownRoute,
+} from './plugins/errorHandler.js';
 import {disableCaching, ignoreContentTypeWithoutBody} from './plugins/headers.js';
 import {registerOpenApi} from './plugins/openApi.js';
 import {scheduleMaintenance} from './plugins/maintenance.js';
@@ -33,7 +38,9 @@ export async function buildApp(
     bodyLimit: MAX_REQUEST_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.trustedProxies,
+    clientErrorHandler: handleClientError,
     frameworkErrors: handleError,
+    schemaErrorFormatter: formatSchemaErrors,
     // Fastify's own 503 is not an ErrorResponse, so requests are served until the server closes.
     return503OnClosing: false,
   });

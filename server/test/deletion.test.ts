@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {describe, it} from 'node:test';
+import {describe, it, type TestContext} from 'node:test';
 import Sqlite from 'better-sqlite3';
 import {DAY_MS} from '../src/domain/time.js';
 import {createAppWithFriends, createTestApp} from './support/app.js';
@@ -60,18 +60,32 @@ describe('DELETE /profiles/me', () => {
   });
 });
 
-describe('the daily vacuum', () => {
-  it('erases bytes left in the free space of a page', async context => {
-    context.mock.timers.enable({apis: ['setInterval']});
+describe('the vacuum', () => {
+  async function createAppWithStaleBytes(context: TestContext) {
     const databasePath = createDatabasePath();
-    const {createUser} = await createTestApp(context, {DATABASE_PATH: databasePath});
+    const {app, createUser} = await createTestApp(context, {DATABASE_PATH: databasePath});
     await createUser('Stale copy');
     new Sqlite(databasePath)
       .exec('PRAGMA secure_delete = OFF; DELETE FROM profiles; PRAGMA wal_checkpoint(TRUNCATE)')
       .close();
     await waitUntil(() => isTextOnDisk(databasePath, 'Stale copy'));
+    return {app, databasePath};
+  }
+
+  it('erases bytes left in the free space of a page daily', async context => {
+    context.mock.timers.enable({apis: ['setInterval']});
+    const {databasePath} = await createAppWithStaleBytes(context);
 
     context.mock.timers.tick(DAY_MS);
+
+    await waitUntil(() => !isTextOnDisk(databasePath, 'Stale copy'));
+  });
+
+  it('runs at startup, so that frequent restarts do not postpone it', async context => {
+    const {app, databasePath} = await createAppWithStaleBytes(context);
+    await app.close();
+
+    await createTestApp(context, {DATABASE_PATH: databasePath});
 
     await waitUntil(() => !isTextOnDisk(databasePath, 'Stale copy'));
   });

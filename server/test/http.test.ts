@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {maxHeaderSize} from 'node:http';
 import {describe, it, type TestContext} from 'node:test';
 import {createAppWithFriends, createTestApp} from './support/app.js';
 import {assertError} from './support/client.js';
@@ -47,6 +48,24 @@ describe('request handling', () => {
       assertError(await postRawProfile(context, body), 400, 'INVALID_REQUEST');
     });
   }
+
+  it('names only the violated rule of a nullable field', async context => {
+    const {sender} = await createAppWithFriends(context);
+    const response = await sender.updateProfile({streak: -1});
+    assert.equal(response.json().message, 'body/streak must be >= 0');
+  });
+
+  it('refuses oversized headers with an ErrorResponse', async context => {
+    const {app} = await createTestApp(context);
+    const url = await app.listen({host: '127.0.0.1', port: 0});
+    const headers = {authorization: `Bearer ${'a'.repeat(maxHeaderSize)}`};
+    const response = await fetch(`${url}/friends`, {headers});
+    assert.equal(response.status, 400);
+    assert.deepEqual(await response.json(), {
+      code: 'INVALID_REQUEST',
+      message: 'Parse Error: Header overflow',
+    });
+  });
 
   it('accepts a body of 8192 bytes', async context => {
     assert.equal((await postRawProfile(context, PROFILE_JSON.padEnd(8192))).statusCode, 201);

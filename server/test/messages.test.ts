@@ -49,6 +49,11 @@ describe('POST /messages', () => {
     assertError(await sender.sendNudge(recipient, {body: `${body}!`}), 400, 'MESSAGE_TOO_LONG');
     assert.equal((await sender.sendNudge(recipient, {body})).json().body, body);
   });
+
+  it('replaces a lone surrogate in body with one replacement character', async context => {
+    const {sender, recipient} = await createAppWithFriends(context);
+    assert.equal((await sender.sendNudge(recipient, {body: 'a\uD83C'})).json().body, 'a\uFFFD');
+  });
 });
 
 describe('POST /messages with an achievement', () => {

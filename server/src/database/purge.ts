@@ -15,9 +15,10 @@ async function deleteMessagesUntil(database: Database, cutoffMs: number): Promis
   const deleteBatch = database.prepare(
     'DELETE FROM messages WHERE recipient_id >= ? AND recipient_id < ? AND created_at <= ?',
   );
-  const lastId =
-    database.prepare<[], number | null>('SELECT max(recipient_id) FROM messages').pluck().get() ??
-    0;
+  const selectLastId = database.prepare<[], number | null>(
+    'SELECT max(recipient_id) FROM messages',
+  );
+  const lastId = selectLastId.pluck().get() ?? 0;
   for (let startId = 1; startId <= lastId; startId += INBOXES_PER_BATCH) {
     deleteBatch.run(startId, startId + INBOXES_PER_BATCH, cutoffMs);
     await setImmediate();

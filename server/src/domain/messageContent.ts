@@ -7,7 +7,9 @@ export type MessageContent = Pick<Message, 'kind' | 'prayer' | 'date' | 'body' |
 
 /** Applies the rules and defaults of `request.kind`, or throws an ApiError. */
 export function parseMessageContent(request: SendMessageRequest, nowMs: number): MessageContent {
-  const {kind, prayer = null, body = '', achievement = null} = request;
+  const {kind, prayer = null, achievement = null} = request;
+  // A lone surrogate, left by truncating an emoji, would be stored as invalid UTF-8.
+  const body = request.body?.toWellFormed() ?? '';
   if ([...body].length > MAX_MESSAGE_LENGTH) {
     throw new ApiError('MESSAGE_TOO_LONG');
   }
