@@ -53,6 +53,10 @@ describeWithFfmpeg('prepareSound', () => {
     requests = [];
     server = createServer(async (request, response) => {
       requests.push(request);
+      if (request.url === '/disconnect') {
+        request.socket.end();
+        return;
+      }
       response.writeHead(request.url === '/missing' ? 404 : 200, {connection: 'close'});
       response.end(request.url === '/recording' ? await readFile(RECORDING_PATH) : '<html>');
     });
@@ -110,6 +114,11 @@ describeWithFfmpeg('prepareSound', () => {
 
   test('skips a sound with no address and no local recording', async () => {
     expect(await prepareBeep(null)).toEqual({status: 'skipped'});
+  });
+
+  test('names the URL and the cause of a network failure', async () => {
+    const {error} = await prepareBeep('/disconnect');
+    expect(error.message).toMatch(/\/disconnect failed: SocketError/);
   });
 
   test.each(['/missing', '/not-audio'])(

@@ -29,6 +29,10 @@ async function downloadFile(url: string, filePath: string): Promise<void> {
   const response = await fetch(url, {
     headers: {'User-Agent': USER_AGENT},
     signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS),
+  }).catch((error: Error) => {
+    // The message of a network error is only "fetch failed".
+    const cause: unknown = error.cause ?? error;
+    throw new Error(`GET ${url} failed: ${String(cause)}`);
   });
   if (!response.ok) {
     throw new Error(`GET ${url} returned HTTP ${response.status}`);
