@@ -3,7 +3,7 @@ import {parsePreviewOptions} from './preview/previewOptions';
 import {startPreviewApp} from './preview/startPreviewApp';
 import {Workbench} from './preview/Workbench';
 
-const MIN_WORKBENCH_WIDTH = 820;
+const MIN_WORKBENCH_WIDTH_PX = 820;
 
 const container = document.getElementById('root');
 if (!container) {
@@ -11,7 +11,7 @@ if (!container) {
 }
 
 // The workbench loads this page again in a phone-sized frame, which takes the other branch.
-if (window.innerWidth >= MIN_WORKBENCH_WIDTH) {
+if (window.innerWidth >= MIN_WORKBENCH_WIDTH_PX) {
   createRoot(container).render(<Workbench />);
 } else {
   void startPreviewApp(container, parsePreviewOptions(window.location.search));

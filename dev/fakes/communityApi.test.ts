@@ -6,13 +6,11 @@ import {createFakeCommunityApi} from './communityApi';
 const TODAY = new Date().toISOString().slice(0, 10);
 const ACHIEVEMENT = {type: 'streak', value: 7};
 
-async function startFake() {
-  const api = createFakeCommunityApi();
-  api.database.clock = {getNow: () => new Date()};
-  return {api};
+async function startFakeServer() {
+  return {api: createFakeCommunityApi({getNow: () => new Date()})};
 }
 
-async function startReal() {
+async function startRealServer() {
   const {url, stopServer} = await startFriendsServer();
   return {api: createHttpCommunityApi(url), stopServer};
 }
@@ -22,10 +20,10 @@ function expectRefusal(request, code) {
 }
 
 describe.each([
-  ['the fake server', startFake],
-  ['the real server', startReal],
+  ['the fake server', startFakeServer],
+  ['the real server', startRealServer],
 ])('%s', (_name, startServer) => {
-  let api, stopServer, sender, recipient, stranger;
+  let api, stopServer, sender, recipient, nonFriend;
 
   const createUser = displayName => api.createProfile({displayName});
   const listFriends = async user => (await api.listFriends(user.token)).friends;
@@ -50,8 +48,8 @@ describe.each([
   afterAll(() => stopServer?.());
 
   beforeEach(async () => {
-    [sender, recipient, stranger] = await Promise.all(
-      ['Sender', 'Recipient', 'Stranger'].map(createUser),
+    [sender, recipient, nonFriend] = await Promise.all(
+      ['Sender', 'Recipient', 'Non-friend'].map(createUser),
     );
     await api.addFriend(sender.token, recipient.inviteCode);
   });
@@ -84,7 +82,7 @@ describe.each([
 
     test('refuses a replaced invite code', async () => {
       await api.replaceInviteCode(sender.token);
-      await expectRefusal(api.addFriend(stranger.token, sender.inviteCode), 'UNKNOWN_INVITE_CODE');
+      await expectRefusal(api.addFriend(nonFriend.token, sender.inviteCode), 'UNKNOWN_INVITE_CODE');
     });
 
     test("refuses a deleted profile's token", async () => {
@@ -107,7 +105,7 @@ describe.each([
   describe('friends', () => {
     test('accepts a code in lower case with a dash', async () => {
       const inviteCode = sender.inviteCode.toLowerCase().replace(/^.{4}/, '$&-');
-      expect(await api.addFriend(stranger.token, inviteCode)).toMatchObject({
+      expect(await api.addFriend(nonFriend.token, inviteCode)).toMatchObject({
         userId: sender.userId,
       });
     });
@@ -141,11 +139,18 @@ describe.each([
       expect([await listFriends(sender), await listFriends(recipient)]).toEqual([[], []]);
     });
 
-    test('refuses the 201st friend from either side', async () => {
+    test("refuses the caller's 201st friend", async () => {
       await addNewFriends(sender, 199);
-      await expectRefusal(api.addFriend(sender.token, stranger.inviteCode), 'FRIEND_LIMIT_REACHED');
       await expectRefusal(
-        api.addFriend(stranger.token, sender.inviteCode),
+        api.addFriend(sender.token, nonFriend.inviteCode),
+        'FRIEND_LIMIT_REACHED',
+      );
+    });
+
+    test("refuses the code owner's 201st friend", async () => {
+      await addNewFriends(sender, 199);
+      await expectRefusal(
+        api.addFriend(nonFriend.token, sender.inviteCode),
         'OTHER_FRIEND_LIMIT_REACHED',
       );
     });
@@ -161,7 +166,7 @@ describe.each([
       });
     });
 
-    test('refuses a second nudge, also after removing and adding the friend', async () => {
+    test('refuses a duplicate nudge after removing and re-adding the friend', async () => {
       await sendNudge();
       await api.removeFriend(sender.token, recipient.userId);
       await api.addFriend(sender.token, recipient.inviteCode);
@@ -183,8 +188,8 @@ describe.each([
       ['EMPTY_ACHIEVEMENT', {kind: 'achievement'}],
     ])('refuses invalid content with %s', (code, fields) => expectRefusal(sendNudge(fields), code));
 
-    test('refuses a message to a stranger', () =>
-      expectRefusal(sendNudge({toId: stranger.userId}), 'NOT_FRIENDS'));
+    test('refuses a message to a user who is not a friend', () =>
+      expectRefusal(sendNudge({toId: nonFriend.userId}), 'NOT_FRIENDS'));
 
     test('refuses the 11th achievement to one friend in a day', async () => {
       await Promise.all(Array.from({length: 10}, () => sendAchievement()));

@@ -1,6 +1,5 @@
 import {CommunityError} from '../../src/domain/community/communityError';
 import type {CommunityApi} from '../../src/services/communityApi';
-import {createFakeClock} from './clock';
 import {authenticateToken, type FakeDatabase, type RouteContext} from './communityServer/database';
 import {addFriend, listFriends, removeFriend} from './communityServer/friendRoutes';
 import {getInbox, markMessageRead, sendMessage} from './communityServer/messageRoutes';
@@ -25,13 +24,8 @@ export interface FakeCommunityApi extends CommunityApi {
   holdResponses: () => () => void;
 }
 
-export function createFakeCommunityApi(): FakeCommunityApi {
-  const database: FakeDatabase = {
-    clock: createFakeClock(),
-    accounts: [],
-    messages: [],
-    lastSerialNumber: 0,
-  };
+export function createFakeCommunityApi(clock: FakeDatabase['clock']): FakeCommunityApi {
+  const database: FakeDatabase = {clock, accounts: [], messages: [], lastSerialNumber: 0};
   const requests = createRecorder<string>();
   let availability: Availability = 'available';
   let responsesReleased = Promise.resolve();

@@ -8,7 +8,6 @@ import {createFakeCommunityApi, type FakeCommunityApi} from './communityApi';
 import {createFakeDeepLinks, type FakeDeepLinks} from './deepLinks';
 import {createFakeDocumentStore, type FakeDocumentStore} from './documentStore';
 import {createFakeErrorLog, type FakeErrorLog} from './errorLog';
-import {followSavedLocation} from './followSavedLocation';
 import {createFakeHaptics, type FakeHaptics} from './haptics';
 import {createFakeKeyValueStorage, type FakeKeyValueStorage} from './keyValueStorage';
 import {createFakeLocationProvider, type FakeLocationProvider} from './locationProvider';
@@ -19,11 +18,12 @@ import {
   type FakeNotificationScheduler,
 } from './notificationScheduler';
 import {createFakePushGateway, type FakePushGateway} from './pushGateway';
-import {createFakeSecureStorage, type FakeSecureStorage} from './secureStorage';
+import {readSavedLocation} from './readSavedLocation';
+import {createFakeSecureStorage} from './secureStorage';
 import {createFakeShareSheet, type FakeShareSheet} from './shareSheet';
 import {createFakeSoundPlayer, type FakeSoundPlayer} from './soundPlayer';
 import {createFakeSystemSettings, type FakeSystemSettings} from './systemSettings';
-import {createFakeViewCapture, type FakeViewCapture} from './viewCapture';
+import {createFakeViewCapture} from './viewCapture';
 import {createFakeWidgetPublisher, type FakeWidgetPublisher} from './widgetPublisher';
 import {openMemoryTextStore, type OpenTextStore} from './textStore';
 
@@ -44,11 +44,9 @@ export interface FakeServices extends Services {
   networkMonitor: FakeNetworkMonitor;
   notificationScheduler: FakeNotificationScheduler;
   pushGateway: FakePushGateway;
-  secureStorage: FakeSecureStorage;
   shareSheet: FakeShareSheet;
   soundPlayer: FakeSoundPlayer;
   systemSettings: FakeSystemSettings;
-  viewCapture: FakeViewCapture;
   widgetPublisher: FakeWidgetPublisher;
 }
 
@@ -56,20 +54,22 @@ export function createFakeServices(
   openTextStore: OpenTextStore = openMemoryTextStore,
 ): FakeServices {
   const clock = createFakeClock();
-  const fakes = {
+  const keyValueStorage = createFakeKeyValueStorage(openTextStore('keyValueStorage'));
+  return {
     appLifecycle: createFakeAppLifecycle(),
     audioStream: createFakeAudioStream(),
     backgroundFetch: createFakeBackgroundFetch(),
     clipboard: createFakeClipboard(),
     clock,
-    communityApi: createFakeCommunityApi(),
+    communityApi: createFakeCommunityApi(clock),
     deepLinks: createFakeDeepLinks(),
     documentStore: createFakeDocumentStore(),
     errorLog: createFakeErrorLog(),
     haptics: createFakeHaptics(),
-    keyValueStorage: createFakeKeyValueStorage(openTextStore('keyValueStorage')),
+    keyValueStorage,
     locationProvider: createFakeLocationProvider(openTextStore('locationProvider')),
-    motionSensors: createFakeMotionSensors(),
+    // The compass reports the field of any other location as interference.
+    motionSensors: createFakeMotionSensors(() => readSavedLocation(keyValueStorage)),
     networkMonitor: createFakeNetworkMonitor(),
     notificationScheduler: createFakeNotificationScheduler(
       openTextStore('notificationScheduler'),
@@ -83,6 +83,4 @@ export function createFakeServices(
     viewCapture: createFakeViewCapture(),
     widgetPublisher: createFakeWidgetPublisher(),
   };
-  followSavedLocation(fakes);
-  return fakes;
 }

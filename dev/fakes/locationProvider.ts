@@ -41,7 +41,9 @@ export function createFakeLocationProvider(entries: TextStore): FakeLocationProv
 
   return {
     readPosition: ({canPrompt}) => {
-      promptCount += Number(canPrompt);
+      if (canPrompt) {
+        promptCount += 1;
+      }
       const outcome = getOutcome();
       return Promise.resolve(
         outcome === 'granted'

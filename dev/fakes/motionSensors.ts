@@ -26,31 +26,31 @@ export interface FakeMotionSensors extends MotionSensors {
   getConditions: () => SensorConditions;
   /** While the sensors run, the phone rotates to a new heading or tilt, and the gyroscope shows it. */
   setConditions: (changes: Partial<SensorConditions>) => void;
-  /** Sets whose magnetic field the phone measures. It is London's while `getPosition` returns null. */
-  setPositionSource: (getPosition: () => Coordinates | null) => void;
   isRunning: () => boolean;
 }
 
-function limitStep(stepDeg: number): number {
+function clampStep(stepDeg: number): number {
   return Math.max(-MAX_STEP_DEG, Math.min(MAX_STEP_DEG, stepDeg));
 }
 
-export function createFakeMotionSensors(): FakeMotionSensors {
+/** The sensors measure the magnetic field at `getPosition()`, or London's while it returns null. */
+export function createFakeMotionSensors(
+  getPosition: () => Coordinates | null = () => null,
+): FakeMotionSensors {
   let conditions: SensorConditions = {
     mode: 'available',
     headingDeg: 78,
     tiltDeg: 15,
     disturbanceMicrotesla: 0,
   };
-  let getPosition = (): Coordinates | null => null;
   let subscriptionCount = 0;
 
   function createSampleGenerator(): () => MotionSample {
     let {headingDeg, tiltDeg} = conditions;
     let timestampMs = 0;
     return () => {
-      const headingStepDeg = limitStep(calculateTurn(headingDeg, conditions.headingDeg));
-      const tiltStepDeg = limitStep(conditions.tiltDeg - tiltDeg);
+      const headingStepDeg = clampStep(calculateTurn(headingDeg, conditions.headingDeg));
+      const tiltStepDeg = clampStep(conditions.tiltDeg - tiltDeg);
       headingDeg += headingStepDeg;
       tiltDeg += tiltStepDeg;
       timestampMs += SAMPLE_INTERVAL_MS;
@@ -89,9 +89,6 @@ export function createFakeMotionSensors(): FakeMotionSensors {
     getConditions: () => conditions,
     setConditions: changes => {
       conditions = {...conditions, ...changes};
-    },
-    setPositionSource: source => {
-      getPosition = source;
     },
     isRunning: () => subscriptionCount > 0,
   };

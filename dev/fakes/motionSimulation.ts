@@ -45,8 +45,9 @@ export function simulateSample(
     rollDeg = 0,
     headingRateDegPerS = 0,
     tiltRateDegPerS = 0,
+    disturbanceMicrotesla = 0,
+    hasGyroscope = true,
   } = motion;
-  const {disturbanceMicrotesla = 0, hasGyroscope = true} = motion;
   const applyRoll = (vector: Vector): Vector =>
     rotateVector(vector, {x: 0, y: -toRadians(rollDeg), z: 0});
 

@@ -18,7 +18,7 @@ import type {TextStore} from './textStore';
 interface Behavior {
   /** The user's answer to the permission prompt. */
   promptAnswer: 'granted' | 'denied';
-  /** Holds back due notifications, as Android does with inexact triggers. */
+  /** Delays due notifications, as Android does with inexact triggers. */
   isDeliveryDelayed: boolean;
   isSchedulingFailing: boolean;
 }
@@ -109,6 +109,7 @@ export function createFakeNotificationScheduler(
     openExactAlarmSettings: () => runAsync(() => openedSettings.append('exactAlarms')),
     openBatterySettings: () => runAsync(() => openedSettings.append('battery')),
     listPendingIds: () => {
+      // The fake has no timer, so it delivers due notifications before it lists the pending ones.
       void deliverDue();
       return runAsync(() => listPending().map(({id}) => id));
     },

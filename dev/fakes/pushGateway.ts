@@ -1,5 +1,4 @@
 import type {PushGateway} from '../../src/services/pushGateway';
-import {createEmitter} from './emitter';
 
 export const FAKE_PUSH_TOKEN = 'fake-push-token';
 
@@ -8,10 +7,13 @@ export interface FakePushGateway extends PushGateway {
 }
 
 export function createFakePushGateway(): FakePushGateway {
-  const {emit, subscribe} = createEmitter<void>();
+  const listeners = new Set<() => void>();
   return {
     register: () => Promise.resolve(FAKE_PUSH_TOKEN),
-    onMessage: subscribe,
-    emitMessage: emit,
+    onMessage: listener => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    emitMessage: () => listeners.forEach(listener => listener()),
   };
 }

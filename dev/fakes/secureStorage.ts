@@ -3,9 +3,7 @@ import type {TextStore} from './textStore';
 
 const TOKEN_KEY = 'token';
 
-export type FakeSecureStorage = SecureStorage;
-
-export function createFakeSecureStorage(entries: TextStore): FakeSecureStorage {
+export function createFakeSecureStorage(entries: TextStore): SecureStorage {
   return {
     getToken: () => Promise.resolve(entries.get(TOKEN_KEY) ?? null),
     setToken: token => {

@@ -8,7 +8,7 @@ import {
 import {useStore} from 'zustand';
 import type {Stores} from '../../src/store';
 
-const MIN_NOTCHED_PHONE_HEIGHT = 740;
+const MIN_NOTCHED_PHONE_HEIGHT_PX = 740;
 const BROWSER_INSETS: EdgeInsets = {top: 12, bottom: 0, left: 0, right: 0};
 const SMALL_PHONE_INSETS: EdgeInsets = {...BROWSER_INSETS, top: 20};
 const NOTCHED_PHONE_INSETS: EdgeInsets = {...BROWSER_INSETS, top: 47, bottom: 24};
@@ -24,7 +24,7 @@ export function DeviceFrame({stores, hasSystemBars, children}: DeviceFrameProps)
   const {width, height} = useWindowDimensions();
   const {direction, language} = useStore(stores.locale);
   const phoneInsets =
-    height >= MIN_NOTCHED_PHONE_HEIGHT ? NOTCHED_PHONE_INSETS : SMALL_PHONE_INSETS;
+    height >= MIN_NOTCHED_PHONE_HEIGHT_PX ? NOTCHED_PHONE_INSETS : SMALL_PHONE_INSETS;
   // react-native-web resolves start and end styles from these props, which React Native's types lack.
   const webProps = {dir: direction, lang: language};
   return (

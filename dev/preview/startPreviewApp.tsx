@@ -15,7 +15,10 @@ const SEEDED_SCENARIO_KEY = 'seededScenario';
 
 let activeRoot: Root | undefined;
 
-/** Empties this tab's storage unless it already holds `scenarioName`, so a reload acts as a restart. */
+/**
+ * Clears this tab's storage unless it already holds `scenarioName`, so a reload acts as a restart.
+ * Returns true if it was cleared.
+ */
 function resetStorageForScenario(scenarioName: string): boolean {
   if (sessionStorage.getItem(SEEDED_SCENARIO_KEY) === scenarioName) {
     return false;

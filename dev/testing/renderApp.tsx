@@ -27,6 +27,7 @@ export async function launchApp(services: FakeServices): Promise<ScenarioContext
       <App services={services} stores={stores} />
     </SafeAreaProvider>,
   );
+  // The first call loads the essential stores, and the second the remaining ones.
   await advanceTimers();
   await advanceTimers();
   return {services, stores};

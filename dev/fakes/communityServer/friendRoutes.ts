@@ -8,18 +8,22 @@ import {getUtcDate, listMessages} from './messageRoutes';
 const MAX_FRIEND_COUNT = 200;
 const STREAK_LIFETIME_HOURS = 48;
 
-function describeFriend({database, caller}: RouteContext, friend: Account): ApiSchemas['Friend'] {
+function buildFriend({database, caller}: RouteContext, friend: Account): ApiSchemas['Friend'] {
   const {userId, displayName, streak} = friend.profile;
   const streakAgeHours = differenceInHours(database.clock.getNow(), friend.streakUpdatedAt);
-  const shared = listMessages(database, userId, caller.profile.userId).findLast(
+  const lastMessage = listMessages(database, userId, caller.profile.userId).findLast(
     ({kind}) => kind === 'achievement',
   );
   return {
     userId,
     displayName,
     streak: streakAgeHours < STREAK_LIFETIME_HOURS ? streak : null,
-    lastAchievement: shared
-      ? {body: shared.body, achievement: shared.achievement, createdAt: shared.createdAt}
+    lastAchievement: lastMessage
+      ? {
+          body: lastMessage.body,
+          achievement: lastMessage.achievement,
+          createdAt: lastMessage.createdAt,
+        }
       : null,
     recentNudges: listMessages(database, caller.profile.userId, userId).flatMap(message => {
       const slot = findNudgeSlot(message);
@@ -34,7 +38,7 @@ export function listFriends(context: RouteContext): ApiSchemas['FriendList'] {
   const accounts = context.database.accounts.filter(({profile}) =>
     context.caller.friendIds.has(profile.userId),
   );
-  return {friends: accounts.map(account => describeFriend(context, account))};
+  return {friends: accounts.map(account => buildFriend(context, account))};
 }
 
 function createFriendship(caller: Account, friend: Account): void {
@@ -61,7 +65,7 @@ export function addFriend(context: RouteContext, input: string): ApiSchemas['Fri
   if (!caller.friendIds.has(friend.profile.userId)) {
     createFriendship(caller, friend);
   }
-  return describeFriend(context, friend);
+  return buildFriend(context, friend);
 }
 
 export function removeFriend({database, caller}: RouteContext, friendId: string): void {

@@ -26,9 +26,8 @@ function validateNudge(database: FakeDatabase, {fromId, toId, prayer, date}: Mes
   if (![-1, 0, 1].some(offsetDays => date === getUtcDate(database, offsetDays))) {
     throw new CommunityError('DATE_OUT_OF_RANGE');
   }
-  if (
-    listMessages(database, fromId, toId).some(sent => sent.prayer === prayer && sent.date === date)
-  ) {
+  const sentMessages = listMessages(database, fromId, toId);
+  if (sentMessages.some(message => message.prayer === prayer && message.date === date)) {
     throw new CommunityError('ALREADY_NUDGED');
   }
 }
@@ -92,15 +91,15 @@ export function getInbox(
   {database, caller}: RouteContext,
   cursor?: string,
 ): ApiSchemas['InboxPage'] {
-  const received = database.messages
+  const receivedMessages = database.messages
     .filter(({fromId, toId}) => toId === caller.profile.userId && caller.friendIds.has(fromId))
     .reverse();
-  const remaining = received.filter(({id}) => cursor === undefined || id < cursor);
-  const messages = remaining.slice(0, PAGE_SIZE);
+  const remainingMessages = receivedMessages.filter(({id}) => cursor === undefined || id < cursor);
+  const messages = remainingMessages.slice(0, PAGE_SIZE);
   return {
     messages,
-    unreadCount: received.filter(({readAt}) => readAt === null).length,
-    nextCursor: remaining.length > PAGE_SIZE ? (messages.at(-1)?.id ?? null) : null,
+    unreadCount: receivedMessages.filter(({readAt}) => readAt === null).length,
+    nextCursor: remainingMessages.length > PAGE_SIZE ? (messages.at(-1)?.id ?? null) : null,
   };
 }
 

@@ -22,6 +22,12 @@ export function AlertPanel({fakes}: PanelProps): ReactElement {
         onChange={notifications => setPermissions({notifications})}
       />
       <Select
+        label="Answer to the prompt"
+        options={['granted', 'denied']}
+        initialValue="granted"
+        onChange={promptAnswer => setBehavior({promptAnswer})}
+      />
+      <Select
         label="Exact alarms"
         options={ANDROID_PERMISSION_STATES}
         initialValue={permissions.exactAlarms}

@@ -1,15 +1,15 @@
-import type {ImageSize} from '../../../src/services/viewCapture';
-import type {FakeViewCapture} from '../../fakes/viewCapture';
+import type {ImageSize, ViewCapture} from '../../../src/services/viewCapture';
 
-async function fetchAsDataUrl(url: string): Promise<string> {
+async function fetchFontAsDataUrl(url: string): Promise<string> {
   const bytes = new Uint8Array(await (await fetch(url)).arrayBuffer());
-  return `data:font/ttf;base64,${btoa(Array.from(bytes, byte => String.fromCharCode(byte)).join(''))}`;
+  const binaryString = Array.from(bytes, byte => String.fromCharCode(byte)).join('');
+  return `data:font/ttf;base64,${btoa(binaryString)}`;
 }
 
 /** An SVG image cannot load resources, so each font file is embedded in its rule. */
 async function serializeRule(rule: CSSRule): Promise<string> {
   const fontUrl = rule instanceof CSSFontFaceRule && /url\("(.+?)"\)/.exec(rule.cssText)?.[1];
-  return fontUrl ? rule.cssText.replace(fontUrl, await fetchAsDataUrl(fontUrl)) : rule.cssText;
+  return fontUrl ? rule.cssText.replace(fontUrl, await fetchFontAsDataUrl(fontUrl)) : rule.cssText;
 }
 
 async function convertToSvg(element: HTMLElement): Promise<string> {
@@ -35,7 +35,7 @@ async function renderPng(element: HTMLElement, {widthPx, heightPx}: ImageSize): 
   return canvas.toDataURL('image/png');
 }
 
-export function createPreviewViewCapture(): FakeViewCapture {
+export function createPreviewViewCapture(): ViewCapture {
   // In react-native-web, a view's ref is its DOM element.
   return {capturePng: (view, size) => renderPng(view as unknown as HTMLElement, size)};
 }
