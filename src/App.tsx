@@ -6,7 +6,7 @@ import {AppShell} from './AppShell';
 import {AppContextProvider} from './hooks/useAppContext';
 import {loadAllStores, loadEssentialStores} from './store/loading';
 import type {AppContext} from './tasks/appContext';
-import {startDeviceSync} from './tasks/deviceSync';
+import {startDeviceSync} from './tasks/startDeviceSync';
 
 export function App({services, stores}: AppContext): ReactElement {
   const context = useMemo(() => ({services, stores}), [services, stores]);

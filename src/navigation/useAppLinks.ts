@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {findLinkedTab} from '../domain/appLinks';
 import {useAppContext} from '../hooks/useAppContext';
+import {combineSubscriptions} from '../services/subscription';
 
 /** Opens the tab that a deep link or a tapped notification names, at launch and while the app runs. */
 export function useAppLinks(): void {
@@ -19,6 +20,6 @@ export function useAppLinks(): void {
       links.takeLaunchUrl().then(openUrl, errorLog.recordError);
       return links.subscribe(openUrl);
     });
-    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+    return combineSubscriptions(subscriptions);
   }, [navigation, deepLinks, notificationScheduler, errorLog]);
 }

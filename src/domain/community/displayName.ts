@@ -1,14 +1,11 @@
 import {CommunityError} from './communityError';
+import {CONTROL_CHARACTERS} from './isolateText';
 
 // Lengths are in code points, as the server counts them.
 const MIN_NAME_LENGTH = 2;
 const MAX_NAME_LENGTH = 24;
 
-const CONTROL_CHARACTERS = /[\p{Cc}\u2028-\u202E\u2066-\u2069]/gu;
 const INVISIBLE_CHARACTERS = /[\s\p{Default_Ignorable_Code_Point}]/gu;
-
-const FIRST_STRONG_ISOLATE = '\u2068';
-const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
 function listVisibleCharacters(text: string): string[] {
   return [...text.replace(INVISIBLE_CHARACTERS, '')];
@@ -28,9 +25,4 @@ export function parseDisplayName(input: string): string {
 
 export function getInitial(displayName: string): string {
   return listVisibleCharacters(displayName.toUpperCase())[0] ?? '';
-}
-
-/** Wraps another user's text so that its direction cannot reorder the sentence around it. */
-export function isolateText(text: string): string {
-  return FIRST_STRONG_ISOLATE + text.replace(CONTROL_CHARACTERS, ' ') + POP_DIRECTIONAL_ISOLATE;
 }

@@ -1,15 +1,15 @@
 import {isFriday, listDates, shiftDate, toEpochDay} from '../calendarDate';
 import {getCyclicEntry} from '../getCyclicEntry';
-import {isTrackingPaused} from '../grow/isTrackingPaused';
 import {RAMADAN_MONTH} from '../hijri';
 import {getIslamicDay, type IslamicDay} from '../islamicDay';
 import {PRAYERS} from '../prayer';
 import type {PrayerCalendar} from '../prayerCalendar';
 import {compareSlots, getNextSlot, getPreviousSlot, type PrayerSlot} from '../prayerSlot';
 import {getSlotEnd} from '../prayerTimeline';
+import {isTrackingPaused} from '../tracker/isTrackingPaused';
 import {
+  countPrayedSlots,
   getPrayerStatus,
-  isPrayed,
   listDayStatuses,
   type TrackerHistory,
 } from '../tracker/prayerStatus';
@@ -90,7 +90,7 @@ export function selectGreeting(
 ): Greeting {
   const {currentSlot} = history;
   const islamicDay = getIslamicDay(calendar, now);
-  const prayedCount = listDayStatuses(history, currentSlot.date).filter(isPrayed).length;
+  const prayedCount = countPrayedSlots(history, currentSlot.date);
   // Fajr stays the current prayer until Dhuhr, but its time ends at sunrise.
   const isPrayerDue =
     now < getSlotEnd(calendar, currentSlot) && getPrayerStatus(history, currentSlot) === 'due';

@@ -48,3 +48,7 @@ export function listDayStatuses(history: TrackerHistory, date: IsoDate): PrayerS
 export function isPrayed(status: PrayerStatus): boolean {
   return status === 'onTime' || status === 'late';
 }
+
+export function countPrayedSlots(history: TrackerHistory, date: IsoDate): number {
+  return listDayStatuses(history, date).filter(isPrayed).length;
+}

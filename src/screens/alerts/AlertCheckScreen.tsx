@@ -9,7 +9,7 @@ import {reportFailure} from '../../tasks/reportFailure';
 import {NextAlertCard} from './NextAlertCard';
 import {PermissionRow} from './PermissionRow';
 import {SyncFailureBanner} from './SyncFailureBanner';
-import {useAlertVerdict} from './useAlertVerdict';
+import {useDeliveryStatus} from './useDeliveryStatus';
 
 const PERMISSION_NAMES = ['notifications', 'exactAlarms', 'batteryExemption'] as const;
 
@@ -18,7 +18,7 @@ export function AlertCheckScreen(): ReactElement {
   const context = useAppContext();
   const {alertSettings, alertStatus, snackbar} = context.stores;
   const permissions = useStore(alertStatus, state => state.permissions);
-  const verdict = useAlertVerdict();
+  const deliveryStatus = useDeliveryStatus();
 
   function handleTestPress(): void {
     sendTestAlert(context).then(
@@ -32,20 +32,22 @@ export function AlertCheckScreen(): ReactElement {
       header={
         <ScreenHeader
           title={t('alerts.check.title')}
-          subtitle={verdict ? t(`alerts.check.verdicts.${verdict}`) : undefined}
+          subtitle={
+            deliveryStatus ? t(`alerts.check.deliveryStatuses.${deliveryStatus}`) : undefined
+          }
         />
       }
       footer={
         <Button
           icon="bell-ring-outline"
           label={t('alerts.check.sendTest')}
-          isDisabled={verdict === 'blocked'}
+          isDisabled={deliveryStatus === 'blocked'}
           onPress={handleTestPress}
         />
       }>
       <StorageGate requiredStores={[alertSettings]}>
-        <NextAlertCard isBlocked={verdict === 'blocked'} />
-        {verdict === 'failed' && <SyncFailureBanner />}
+        <NextAlertCard isBlocked={deliveryStatus === 'blocked'} />
+        {deliveryStatus === 'failed' && <SyncFailureBanner />}
         {permissions && (
           <ListSection title={t('alerts.check.permissions')} footnote={t('alerts.check.footnote')}>
             {PERMISSION_NAMES.filter(name => permissions[name] !== 'notApplicable').map(name => (

@@ -5,15 +5,15 @@ import {resolveAdhanSound} from '../../domain/alerts/sounds';
 import {useLocale} from '../../hooks/useLocale';
 import {SuhoorReminderRow} from './SuhoorReminderRow';
 import {useAlertSettings} from './useAlertSettings';
-import {useAlertVerdict} from './useAlertVerdict';
 import {useAvailableSounds} from './useAvailableSounds';
+import {useDeliveryStatus} from './useDeliveryStatus';
 
 export function AlertsSettingsSection(): ReactElement {
   const {t} = useLocale();
   const navigation = useNavigation();
   const [{adhanSound}] = useAlertSettings();
   const availableSounds = useAvailableSounds();
-  const verdict = useAlertVerdict();
+  const deliveryStatus = useDeliveryStatus();
   const sound = availableSounds && resolveAdhanSound(adhanSound, availableSounds);
   return (
     <ListSection title={t('alerts.title')}>
@@ -25,9 +25,9 @@ export function AlertsSettingsSection(): ReactElement {
       />
       <SuhoorReminderRow />
       <ListRow
-        icon={verdict === 'ready' ? 'bell-check-outline' : 'bell-alert-outline'}
+        icon={deliveryStatus === 'ready' ? 'bell-check-outline' : 'bell-alert-outline'}
         title={t('alerts.check.title')}
-        subtitle={verdict ? t(`alerts.check.verdicts.${verdict}`) : undefined}
+        subtitle={deliveryStatus ? t(`alerts.check.deliveryStatuses.${deliveryStatus}`) : undefined}
         onPress={() => navigation.navigate('AlertCheck')}
       />
     </ListSection>

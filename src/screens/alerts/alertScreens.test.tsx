@@ -20,11 +20,17 @@ async function openSettingsRow(name, scenario = NEW_USER) {
 }
 
 describe('alert sheet', () => {
-  test("shows the alert's time and leaves the prayer's time unchanged", async () => {
+  test("shows the alert's time", async () => {
     await renderApp(NEW_USER);
     await pressControl('button', /^Maghrib, /);
     await pressControl('radio', /-10$/);
     expect(screen.getByText('16:02')).toBeOnTheScreen();
+  });
+
+  test("an offset leaves the prayer's time unchanged", async () => {
+    await renderApp(NEW_USER);
+    await pressControl('button', /^Maghrib, /);
+    await pressControl('radio', /-10$/);
     await pressControl('button', 'Save');
     expect(screen.getByLabelText(/^Maghrib, 16:12/)).toBeOnTheScreen();
   });
@@ -132,16 +138,20 @@ describe('tapping a notification', () => {
     expect(screen.getByRole('tab', {name: /^Today/})).toBeSelected();
   });
 
-  test("a friend's notification opens Friends from a cold start, and only once", async () => {
-    const {services} = await renderApp({
-      seed: async context => {
-        const {listDelivered, pressNotification} = context.services.notificationScheduler;
-        seedNewUser(context);
-        await showFriendNotification(context, {id: 'nudge', title: 'Nudge', body: 'Asr'});
-        pressNotification(listDelivered()[0]);
-      },
-    });
+  async function seedPressedFriendNotification(context) {
+    const {listDelivered, pressNotification} = context.services.notificationScheduler;
+    seedNewUser(context);
+    await showFriendNotification(context, {id: 'nudge', title: 'Nudge', body: 'Asr'});
+    pressNotification(listDelivered()[0]);
+  }
+
+  test("a friend's notification opens Friends from a cold start", async () => {
+    await renderApp({seed: seedPressedFriendNotification});
     expect(screen.getByRole('tab', {name: /^Friends/})).toBeSelected();
+  });
+
+  test('a notification is not handled again on the next launch', async () => {
+    const {services} = await renderApp({seed: seedPressedFriendNotification});
     await restartApp(services);
     expect(screen.getByRole('tab', {name: /^Today/})).toBeSelected();
   });

@@ -6,6 +6,7 @@ import {
   MEMBER_NAME,
   sendTestMessage,
 } from '../../../dev/scenarios/testIdentities';
+import {pressButtons} from '../../../dev/testing/pressButtons';
 import {advanceTimers, pressControl, renderApp, restartApp} from '../../../dev/testing/renderApp';
 
 const SHORTLY_AFTER_MAGHRIB = '2027-01-09T16:15:00Z';
@@ -19,13 +20,6 @@ async function openFriends(scenarioName = 'friends') {
   ({services} = await renderApp(FRIEND_SCENARIOS[scenarioName]));
   await pressControl('tab', /^Friends/);
   await advanceTimers(10);
-}
-
-async function pressButtons(...names) {
-  for (const name of names) {
-    await pressControl('button', name);
-    await advanceTimers(10);
-  }
 }
 
 function enterText(label, text) {
@@ -81,23 +75,39 @@ describe('friends', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  test.each([
-    ['Remove only', true],
-    ['Remove and get a new code', false],
-  ])('"%s" removes the friend and keeps the code: %s', async (label, keepsCode) => {
+  test.each(['Remove only', 'Remove and get a new code'])(
+    '"%s" removes the friend',
+    async label => {
+      await openFriends();
+      await pressButtons(/^Idris/, 'Remove friend', label);
+      expect(screen.getByText('Friends · 4')).toBeOnTheScreen();
+    },
+  );
+
+  test('"Remove only" keeps the invite code', async () => {
     await openFriends();
-    await pressButtons(/^Idris/, 'Remove friend', label);
-    expect(screen.getByText('Friends · 4')).toBeOnTheScreen();
-    expect(screen.queryByText('K7MD 4XQ2') !== null).toBe(keepsCode);
+    await pressButtons(/^Idris/, 'Remove friend', 'Remove only');
+    expect(screen.getByText('K7MD 4XQ2')).toBeOnTheScreen();
   });
 
-  test('a nudge is preset to the current prayer, and then shows its time', async () => {
+  test('"Remove and get a new code" replaces the invite code', async () => {
+    await openFriends();
+    await pressButtons(/^Idris/, 'Remove friend', 'Remove and get a new code');
+    expect(screen.queryByText('K7MD 4XQ2')).toBeNull();
+  });
+
+  test('a nudge is preset to the current prayer', async () => {
     await openFriends();
     await pressButtons('Nudge Bilal', 'Send nudge');
     expect(services.communityApi.database.messages.at(-1)).toMatchObject({
       prayer: 'asr',
       date: '2027-01-09',
     });
+  });
+
+  test('a sent nudge shows its time', async () => {
+    await openFriends();
+    await pressButtons('Nudge Bilal', 'Send nudge');
     expect(screen.getByLabelText('Nudged Bilal at 15:19')).toBeOnTheScreen();
   });
 });

@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../../components/ui';
-import {isolateText} from '../../domain/community/displayName';
+import {isolateText} from '../../domain/community/isolateText';
 import {useIsLargeText} from '../../hooks/useFontScale';
 import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import {SPACING} from '../../theme';

@@ -33,7 +33,7 @@ export function SendToFriendsButton({achievement, isCompact}: SendToFriendsButto
     }
   }
 
-  const send = useServerAction(sendToFriends, {showsErrorSnackbar: true});
+  const sendAction = useServerAction(sendToFriends, {showsErrorSnackbar: true});
 
   function suggestFriendsTab(): void {
     showSnackbar({
@@ -56,8 +56,8 @@ export function SendToFriendsButton({achievement, isCompact}: SendToFriendsButto
       icon={isSent ? 'check' : 'account-multiple-outline'}
       label={t(isSent ? 'friends.send.sent' : 'friends.send.action')}
       isCompact={isCompact}
-      isBusy={send.isPending}
-      onPress={hasFriends ? send.start : suggestFriendsTab}
+      isBusy={sendAction.isPending}
+      onPress={hasFriends ? sendAction.start : suggestFriendsTab}
     />
   );
 }

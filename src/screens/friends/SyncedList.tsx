@@ -26,7 +26,7 @@ export function SyncedList<Item>({
   footer,
 }: SyncedListProps<Item>): ReactElement {
   const context = useAppContext();
-  const refresh = useServerAction(() => syncCommunity(context));
+  const refreshAction = useServerAction(() => syncCommunity(context));
   return (
     <FlatList
       data={items}
@@ -38,14 +38,14 @@ export function SyncedList<Item>({
       )}
       ListHeaderComponent={
         <View style={styles.header}>
-          <ConnectionBanner onRetry={refresh.start} />
+          <ConnectionBanner onRetry={refreshAction.start} />
           {header}
         </View>
       }
       ListEmptyComponent={emptyState}
       ListFooterComponent={footer}
-      refreshing={refresh.isPending}
-      onRefresh={refresh.start}
+      refreshing={refreshAction.isPending}
+      onRefresh={refreshAction.start}
       contentContainerStyle={styles.content}
     />
   );

@@ -3,10 +3,10 @@ import {StyleSheet} from 'react-native';
 import {HeroCard, Text} from '../../components/ui';
 import {listLargestCities} from '../../domain/cities/largestCities';
 import type {SavedLocation} from '../../domain/savedLocation';
-import {useAppContext} from '../../hooks/useAppContext';
 import {useLocale} from '../../hooks/useLocale';
 import {SPACING} from '../../theme';
 import {CityList} from './CityList';
+import {useClockReading} from './useClockReading';
 import {WorldMap} from './WorldMap';
 
 const SUGGESTION_COUNT = 5;
@@ -18,7 +18,7 @@ interface CitySuggestionsProps {
 /** Introduces the search and offers the largest cities in the device's time zone. */
 export function CitySuggestions({onSelect}: CitySuggestionsProps): ReactElement {
   const {t} = useLocale();
-  const timeZone = useAppContext().services.clock.getTimeZone();
+  const {timeZone} = useClockReading();
   const cities = useMemo(() => listLargestCities(timeZone, SUGGESTION_COUNT), [timeZone]);
   return (
     <>

@@ -7,12 +7,11 @@ import {
   type CoordinateForm,
 } from '../../domain/location';
 import {MAX_CITY_LABEL_LENGTH, type SavedLocation} from '../../domain/savedLocation';
-import {useAppContext} from '../../hooks/useAppContext';
 import {useIsLargeText} from '../../hooks/useFontScale';
 import {useLocale} from '../../hooks/useLocale';
-import {readClock} from '../../tasks/location/readClock';
 import {SPACING} from '../../theme';
 import {TimeZoneField} from './TimeZoneField';
+import {useClockReading} from './useClockReading';
 import {WorldMap} from './WorldMap';
 
 const AXES = ['latitude', 'longitude'] as const;
@@ -28,12 +27,12 @@ interface CoordinateEntryProps {
 
 export function CoordinateEntry({form, onChange, onSubmit}: CoordinateEntryProps): ReactElement {
   const {t} = useLocale();
-  const {clock} = useAppContext().services;
+  const clockReading = useClockReading();
   const isLargeText = useIsLargeText();
   const [isSubmitted, setIsSubmitted] = useState(false);
   const {coordinates, timeZone, errors} = useMemo(
-    () => validateCoordinateForm(form, readClock(clock)),
-    [form, clock],
+    () => validateCoordinateForm(form, clockReading),
+    [form, clockReading],
   );
   const visibleErrors = isSubmitted ? errors : {};
 

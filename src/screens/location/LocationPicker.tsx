@@ -1,17 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
+import {DiscardGuard} from '../../components/DiscardGuard';
 import {Button, Chip, Screen, ScreenHeader} from '../../components/ui';
 import type {CoordinateForm} from '../../domain/location';
 import type {SavedLocation} from '../../domain/savedLocation';
 import {useAppContext} from '../../hooks/useAppContext';
 import {useLocale} from '../../hooks/useLocale';
+import {useSettings} from '../../hooks/useSettings';
 import type {LocationFailure} from '../../services/locationProvider';
 import {saveLocation} from '../../tasks/location/saveLocation';
 import {SPACING} from '../../theme';
 import {CitySearch} from './CitySearch';
 import {CoordinateEntry} from './CoordinateEntry';
-import {DiscardGuard} from './DiscardGuard';
 import {LocationFailureBanner} from './LocationFailureBanner';
 import {useDeviceLocation} from './useDeviceLocation';
 
@@ -29,6 +30,7 @@ export function LocationPicker({initialFailure, onSaved}: LocationPickerProps): 
   const {t} = useLocale();
   const context = useAppContext();
   const navigation = useNavigation();
+  const [initialLocation] = useState(useSettings().location);
   const [entryMode, setEntryMode] = useState<(typeof ENTRY_MODES)[number]>('city');
   const [query, setQuery] = useState('');
   const [form, setForm] = useState(EMPTY_FORM);
@@ -81,7 +83,11 @@ export function LocationPicker({initialFailure, onSaved}: LocationPickerProps): 
       ) : (
         <CoordinateEntry form={form} onChange={setForm} onSubmit={selectLocation} />
       )}
-      <DiscardGuard hasDraft={`${form.latitude}${form.longitude}${form.name}` !== ''} />
+      <DiscardGuard
+        localeArea="location"
+        hasUnsavedInput={`${form.latitude}${form.longitude}${form.name}` !== ''}
+        isSaved={() => context.stores.settings.getData().location !== initialLocation}
+      />
     </Screen>
   );
 }

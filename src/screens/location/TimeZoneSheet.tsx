@@ -9,9 +9,9 @@ import {
   type TimeZoneOption,
 } from '../../domain/cities';
 import type {Coordinates} from '../../domain/geography';
-import {useAppContext} from '../../hooks/useAppContext';
 import {useLocale} from '../../hooks/useLocale';
 import {SearchField} from './SearchField';
+import {useClockReading} from './useClockReading';
 import {useTimeZoneFormatter} from './useTimeZoneFormatter';
 
 const MAX_ROW_COUNT = 15;
@@ -40,11 +40,11 @@ export function TimeZoneSheet({
   onClose,
 }: TimeZoneSheetProps): ReactElement {
   const {t, language} = useLocale();
-  const {clock} = useAppContext().services;
+  const deviceZone = useClockReading().timeZone;
   const formatTimeZone = useTimeZoneFormatter();
   const minHeight = useWindowDimensions().height * RESULTS_HEIGHT_RATIO;
   const [query, setQuery] = useState('');
-  const [suggestions] = useState(() => listSuggestions(coordinates, clock.getTimeZone()));
+  const [suggestions] = useState(() => listSuggestions(coordinates, deviceZone));
   const options = query.trim() === '' ? suggestions : searchTimeZones(query);
 
   return (

@@ -6,6 +6,7 @@ import {DEFAULT_CALCULATION_SETTINGS, MAX_ADJUSTMENT_MIN} from '../../domain/pra
 import {useAppContext} from '../../hooks/useAppContext';
 import {useLocale} from '../../hooks/useLocale';
 import {usePrayerCalendar} from '../../hooks/useSettings';
+import {showUndoSnackbar} from '../../tasks/showUndoSnackbar';
 import {AlertHero} from '../alerts/AlertHero';
 import {StepperRow} from './StepperRow';
 import {useCalculation} from './useCalculation';
@@ -14,7 +15,7 @@ const NO_ADJUSTMENTS = {adjustmentsMin: DEFAULT_CALCULATION_SETTINGS.adjustments
 
 export function AdjustmentsScreen(): ReactElement {
   const {t, formatTime} = useLocale();
-  const {snackbar} = useAppContext().stores;
+  const context = useAppContext();
   const calendar = usePrayerCalendar();
   const {calculation, changeCalculation, today, previewTimes} = useCalculation();
   const {adjustmentsMin} = calculation;
@@ -37,10 +38,9 @@ export function AdjustmentsScreen(): ReactElement {
 
   function resetAdjustments(): void {
     changeCalculation(NO_ADJUSTMENTS);
-    snackbar.showSnackbar({
-      message: t('settings.adjustments.resetNotice'),
-      action: {label: t('common.undo'), onPress: () => changeCalculation({adjustmentsMin})},
-    });
+    showUndoSnackbar(context, t('settings.adjustments.resetNotice'), () =>
+      changeCalculation({adjustmentsMin}),
+    );
   }
 
   return (

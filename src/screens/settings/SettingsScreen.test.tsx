@@ -2,7 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {POSITIONS} from '../../../dev/fakes/locationProvider';
 import {JAKARTA} from '../../../dev/scenarios/locations';
 import {seedNewUser} from '../../../dev/scenarios/seeds';
-import {pressControl, renderApp, restartApp} from '../../../dev/testing/renderApp';
+import {advanceTimers, pressControl, renderApp, restartApp} from '../../../dev/testing/renderApp';
 
 async function openSettings(scenario = {}) {
   const context = await renderApp({seed: seedNewUser, ...scenario});
@@ -31,6 +31,13 @@ describe('location', () => {
   test("Today names the location's clock when the device's offset differs", async () => {
     await renderApp({seed: context => seedNewUser(context, JAKARTA)});
     expect(screen.getByText('Shown in Jakarta time')).toBeOnTheScreen();
+  });
+
+  test("Today names the location's clock within a second of a change of device zone", async () => {
+    const {services} = await renderApp({seed: seedNewUser});
+    services.clock.setTimeZone('Asia/Jakarta');
+    await advanceTimers(1000);
+    expect(screen.getByText('Shown in London time')).toBeOnTheScreen();
   });
 
   test('Today names no clock when only the zone names differ', async () => {

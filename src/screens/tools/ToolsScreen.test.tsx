@@ -1,6 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {CONNECTION_DELAY_MS} from '../../../dev/fakes/audioStream';
 import {TOOL_SCENARIOS} from '../../../dev/scenarios/toolScenarios';
+import {pressButtons} from '../../../dev/testing/pressButtons';
 import {advanceTimers, pressControl, renderApp} from '../../../dev/testing/renderApp';
 
 async function openTool(name) {
@@ -8,12 +9,6 @@ async function openTool(name) {
   await pressControl('tab', 'Tools');
   await pressButtons(new RegExp(`^${name},`));
   return context;
-}
-
-async function pressButtons(...names) {
-  for (const name of names) {
-    await pressControl('button', name);
-  }
 }
 
 function enterTexts(textsByLabel) {
@@ -108,6 +103,12 @@ describe('Zakat', () => {
     enterTexts({'Silver price per gram': '0.8', 'Cash and savings': '1281'});
     await pressButtons('Calculate', 'Save calculation', 'Back', 'Back');
     expect(screen.getByText('Last saved: 32.03')).toBeOnTheScreen();
+  });
+
+  test('a result can be saved again after its deletion from the history', async () => {
+    enterTexts({'Silver price per gram': '0.8', 'Cash and savings': '1281'});
+    await pressButtons('Calculate', 'Save calculation', /^Saved/, /^Delete 9 January 2027/, 'Back');
+    expect(screen.getByRole('button', {name: 'Save calculation'})).toBeOnTheScreen();
   });
 
   test('a reopened calculation gives the same result', async () => {

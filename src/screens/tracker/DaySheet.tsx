@@ -5,12 +5,12 @@ import type {IsoDate} from '../../domain/calendarDate';
 import {convertToHijriDate} from '../../domain/hijri';
 import {PRAYERS} from '../../domain/prayer';
 import {isDateEditable, listUnloggedSlots} from '../../domain/tracker/editWindow';
-import {isPrayed, listDayStatuses, type TrackerHistory} from '../../domain/tracker/prayerStatus';
+import {countPrayedSlots, type TrackerHistory} from '../../domain/tracker/prayerStatus';
 import {listPausesBetween} from '../../domain/tracker/trackingPause';
 import {useAppContext} from '../../hooks/useAppContext';
 import {useLocale} from '../../hooks/useLocale';
 import {usePrayerCalendar} from '../../hooks/useSettings';
-import {markRestOnTime} from '../../tasks/tracker/editDay';
+import {markUnloggedOnTime} from '../../tasks/tracker/editDay';
 import {DaySheetRow} from './DaySheetRow';
 import {EndPauseSheet} from './EndPauseSheet';
 import {appendPastYear} from './trackerFormats';
@@ -28,15 +28,15 @@ export function DaySheet({history, date, onClose}: DaySheetProps): ReactElement 
   const [isPauseSheetOpen, setIsPauseSheetOpen] = useState(false);
   const today = history.currentSlot.date;
   const isEditable = isDateEditable(date, today);
-  const prayedCount = listDayStatuses(history, date).filter(isPrayed).length;
+  const prayedCount = countPrayedSlots(history, date);
   const [pause] = listPausesBetween(history.pauses, date, date);
   const footer = isEditable && (
     <Button
-      label={t('tracker.day.markRest')}
+      label={t('tracker.day.markUnlogged')}
       icon="check-all"
       variant="tonal"
       isDisabled={listUnloggedSlots(history, date).length === 0}
-      onPress={() => markRestOnTime(context, date)}
+      onPress={() => markUnloggedOnTime(context, date)}
     />
   );
   return (

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Lantern} from '../../components/artwork/Lantern';
 import {HeroCard, Text} from '../../components/ui';
-import {isPrayed, listDayStatuses, type TrackerHistory} from '../../domain/tracker/prayerStatus';
+import {countPrayedSlots, type TrackerHistory} from '../../domain/tracker/prayerStatus';
 import {useIsLargeText} from '../../hooks/useFontScale';
 import {useLocale} from '../../hooks/useLocale';
 import {SPACING} from '../../theme';
@@ -11,7 +11,7 @@ import {SPACING} from '../../theme';
 export function FirstDayHero({history}: {history: TrackerHistory}): ReactElement {
   const {t} = useLocale();
   const isLargeText = useIsLargeText();
-  const prayedCount = listDayStatuses(history, history.currentSlot.date).filter(isPrayed).length;
+  const prayedCount = countPrayedSlots(history, history.currentSlot.date);
   return (
     <HeroCard style={!isLargeText && styles.row}>
       <Lantern height={104} litPaneCount={prayedCount} />

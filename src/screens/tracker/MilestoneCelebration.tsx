@@ -23,7 +23,7 @@ export function MilestoneCelebration(): ReactElement | null {
     <Animated.View entering={FadeIn.duration(DURATION_MS.medium)}>
       <HeroCard gradient="night" style={styles.card}>
         {!isLargeText && <Lantern height={104} />}
-        <View aria-live="polite" style={styles.copy}>
+        <View aria-live="polite" collapsable={false} style={styles.copy}>
           <Text role="heading" variant="heading" color="onHeroAccent">
             {t('tracker.celebration.title', {count: celebration.milestone})}
           </Text>

@@ -1,16 +1,15 @@
 import {useState, type ReactElement} from 'react';
-import {View} from 'react-native';
-import {Button, Pager, Text, type IconName} from '../../components/ui';
+import {StyleSheet, View} from 'react-native';
+import {Text, type IconName} from '../../components/ui';
 import {shiftDate, type IsoDate} from '../../domain/calendarDate';
 import {PRAYERS} from '../../domain/prayer';
 import type {Insight} from '../../domain/tracker/insight';
 import type {TrackerSummary} from '../../domain/tracker/trackerSummary';
 import {useLocale} from '../../hooks/useLocale';
-import {createThemedStyles, RADIUS, SPACING} from '../../theme';
 import {ChartBar} from './ChartBar';
+import {SelectedDayPanel} from './SelectedDayPanel';
 import {StatusLegend} from './StatusLegend';
 import {TrackerCard} from './TrackerCard';
-import {formatDayFigures} from './trackerFormats';
 
 const COUNT_AXIS_WIDTH = 13;
 
@@ -35,9 +34,7 @@ export function MonthChart({
   isAfterMidnight,
   onOpenDay,
 }: MonthChartProps): ReactElement {
-  const styles = useStyles();
-  const locale = useLocale();
-  const {t, formatDate} = locale;
+  const {t, formatDate} = useLocale();
   const [selectedDate, setSelectedDate] = useState<IsoDate | null>(null);
   const selectedDay = days.find(day => day.date === selectedDate);
   const firstDate = shiftDate(today, 1 - days.length);
@@ -70,32 +67,13 @@ export function MonthChart({
         <AxisLabel text={t(isAfterMidnight ? 'tracker.chart.tonight' : 'tracker.chart.today')} />
       </View>
       {selectedDay && (
-        <View style={styles.selection}>
-          <Pager
-            title={formatDate(selectedDay.date, 'weekdayDayMonth')}
-            previous={{
-              label: t('tracker.day.previous'),
-              isDisabled: selectedDay.date === firstDate,
-              onPress: () => setSelectedDate(shiftDate(selectedDay.date, -1)),
-            }}
-            next={{
-              label: t('tracker.day.next'),
-              isDisabled: selectedDay.date === today,
-              onPress: () => setSelectedDate(shiftDate(selectedDay.date, 1)),
-            }}
-          />
-          <View style={styles.figures}>
-            <Text aria-live="polite" font="bold" size={15}>
-              {formatDayFigures(locale, selectedDay)}
-            </Text>
-            <Button
-              label={t('tracker.chart.openDay')}
-              variant="tonal"
-              isCompact
-              onPress={() => onOpenDay(selectedDay.date)}
-            />
-          </View>
-        </View>
+        <SelectedDayPanel
+          day={selectedDay}
+          firstDate={firstDate}
+          lastDate={today}
+          onSelectDate={setSelectedDate}
+          onOpenDay={onOpenDay}
+        />
       )}
     </TrackerCard>
   );
@@ -109,17 +87,8 @@ function AxisLabel({text}: {text: string}): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   plot: {flexDirection: 'row'},
   countAxis: {width: COUNT_AXIS_WIDTH, justifyContent: 'space-between'},
   dateAxis: {flexDirection: 'row', justifyContent: 'space-between', paddingStart: COUNT_AXIS_WIDTH},
-  selection: {marginTop: SPACING.sm, borderRadius: RADIUS.row, backgroundColor: colors.background},
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingHorizontal: SPACING.md,
-    paddingBottom: SPACING.sm,
-  },
-}));
+});

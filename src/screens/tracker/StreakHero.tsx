@@ -25,7 +25,7 @@ export function StreakHero({summary}: {summary: TrackerSummary}): ReactElement {
             <Text variant="display" color="onHero">
               {streaks.current}
             </Text>
-            <Text size={18} font="medium" color="onHero" maxScale={1.5}>
+            <Text size={18} font="medium" color="onHero" maxScale={1.5} style={styles.unit}>
               {unit}
             </Text>
           </View>
@@ -84,7 +84,9 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
-  current: {flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm},
+  current: {flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm},
+  // Raises the unit to the number's baseline. Native `baseline` alignment ignores Text's Arabic padding.
+  unit: {marginBottom: SPACING.sm},
   statistics: {flexDirection: 'row', alignItems: 'center', gap: SPACING.lg},
   separator: {width: 1, height: 36, backgroundColor: colors.heroTint},
   note: {

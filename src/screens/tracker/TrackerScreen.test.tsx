@@ -185,6 +185,6 @@ describe('sharing', () => {
   test('dates cannot be requested for a period with a pause', async () => {
     await openShareScreen('tracker-paused');
     expect(screen.getByLabelText('Share image')).toBeOnTheScreen();
-    expect(screen.queryByLabelText('Show dates')).toBeNull();
+    expect(screen.queryByRole('switch', {name: 'Show dates'})).toBeNull();
   });
 });

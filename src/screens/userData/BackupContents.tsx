@@ -8,8 +8,8 @@ import {
   type RecordKind,
 } from '../../domain/backup/summarizeRecords';
 import {useLocale} from '../../hooks/useLocale';
+import {useNumberFormat} from '../../hooks/useNumberFormat';
 import {SPACING} from '../../theme';
-import {useNumberFormat} from '../tools/useNumberFormat';
 
 const ICONS_BY_KIND: Record<RecordKind, IconName> = {
   pauses: 'pause',

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {Banner} from '../../components/ui';
 import {isDeviceTransfer} from '../../domain/backup/mergeTracking';
 import {getCityLabel} from '../../domain/savedLocation';
@@ -11,7 +11,9 @@ import {getImportTarget} from '../../tasks/userData/importBackup';
 /** States what an import does to the settings and to an open pause. */
 export function RestoreNotices({backup}: {backup: Backup}): ReactElement {
   const {t, language} = useLocale();
-  const target = getImportTarget(useAppContext(), backup);
+  const context = useAppContext();
+  // Read once, so that the notices do not change while the import writes to the stores.
+  const [target] = useState(() => getImportTarget(context, backup));
   const {location} = backup.settings;
   const pauseNotice = isDeviceTransfer(backup.exportSlot, target) ? 'pauseContinues' : 'pauseEnds';
   return (

@@ -2,16 +2,11 @@ import {act, screen} from '@testing-library/react-native';
 import {seedNewUser} from '../../../dev/scenarios/seeds';
 import {DATA_SCENARIOS} from '../../../dev/scenarios/dataScenarios';
 import {MEMBER_SCENARIO} from '../../../dev/scenarios/testIdentities';
+import {pressButtons} from '../../../dev/testing/pressButtons';
 import {advanceTimers, pressControl, renderApp, restartApp} from '../../../dev/testing/renderApp';
 import fixture from '../../tasks/userData/backupVersion1.fixture.json';
 
 const TWO_POLL_INTERVALS_MS = 120_000;
-
-async function pressButtons(...names) {
-  for (const name of names) {
-    await pressControl('button', name);
-  }
-}
 
 async function openSettings(scenario) {
   const context = await renderApp(scenario);

@@ -1,5 +1,5 @@
 import type {Achievement} from '../../domain/achievement';
-import {isolateText} from '../../domain/community/displayName';
+import {isolateText} from '../../domain/community/isolateText';
 import type {Message} from '../../domain/community/message';
 import type {PrayerCalendar} from '../../domain/prayerCalendar';
 import type {PrayerSlot} from '../../domain/prayerSlot';
@@ -30,7 +30,7 @@ export function formatEarlyNudge(
   slot: PrayerSlot,
   calendar: PrayerCalendar,
 ): string {
-  return t('alerts.sheet.subtitle', {
+  return t('friends.nudge.earlyText', {
     prayer: formatTimeName(slot.prayer, slot.date),
     time: formatTime(getSlotStart(calendar, slot), calendar),
   });

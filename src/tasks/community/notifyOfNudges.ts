@@ -1,4 +1,4 @@
-import {isolateText} from '../../domain/community/displayName';
+import {isolateText} from '../../domain/community/isolateText';
 import type {Message} from '../../domain/community/message';
 import {findNudgeSlot, shouldNotifyOfNudge} from '../../domain/community/nudge';
 import {getSlotStart} from '../../domain/prayerTimeline';

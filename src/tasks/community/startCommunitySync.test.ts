@@ -1,6 +1,6 @@
 import {MEMBER_SCENARIO} from '../../../dev/scenarios/testIdentities';
 import {createTestContext} from '../../../dev/testing/testContext';
-import {startDeviceSync} from '../deviceSync';
+import {startDeviceSync} from '../startDeviceSync';
 import {logPrayer} from '../tracker/logPrayer';
 import {deleteLocalIdentity} from './leaveCommunity';
 import {registerInboxFetch} from './registerInboxFetch';

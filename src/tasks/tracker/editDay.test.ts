@@ -2,7 +2,7 @@ import {seedEstablishedUser, seedNewUser} from '../../../dev/scenarios/seeds';
 import {createTestContext} from '../../../dev/testing/testContext';
 import {listDayStatuses} from '../../domain/tracker/prayerStatus';
 import {calculateStreaks} from '../../domain/tracker/streaks';
-import {markRestOnTime, removeLog, setPrayerStatus} from './editDay';
+import {markUnloggedOnTime, removeLog, setPrayerStatus} from './editDay';
 import {getTrackerHistory} from './getTrackerHistory';
 import {findLog} from './writeLog';
 
@@ -29,7 +29,7 @@ test('a log of a read-only day cannot be removed', async () => {
 test('marking the rest fills only started prayers without a log', async () => {
   const context = await createTestContext({seed: seedNewUser});
   setPrayerStatus(context, {date: '2027-01-09', prayer: 'fajr'}, 'missed');
-  markRestOnTime(context, '2027-01-09');
+  markUnloggedOnTime(context, '2027-01-09');
   expect(listDayStatuses(getTrackerHistory(context), '2027-01-09')).toEqual([
     'missed',
     'onTime',
@@ -43,6 +43,6 @@ test('filling in yesterday repairs the streak', async () => {
   const context = await createTestContext({seed: seedEstablishedUser});
   removeLog(context, {date: '2027-01-08', prayer: 'isha'});
   expect(calculateStreaks(getTrackerHistory(context)).current).toBe(0);
-  markRestOnTime(context, '2027-01-08');
+  markUnloggedOnTime(context, '2027-01-08');
   expect(calculateStreaks(getTrackerHistory(context)).current).toBe(12);
 });

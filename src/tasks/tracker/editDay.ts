@@ -32,7 +32,7 @@ export function removeLog(context: AppContext, slot: PrayerSlot): void {
   showUndoSnackbar(context, message, () => writeLog(context, slot, log));
 }
 
-export function markRestOnTime(context: AppContext, date: IsoDate): void {
+export function markUnloggedOnTime(context: AppContext, date: IsoDate): void {
   const history = getTrackerHistory(context);
   if (history) {
     listUnloggedSlots(history, date).forEach(slot => writeStatus(context, slot, 'onTime'));

@@ -72,7 +72,7 @@ export const alerts = {
   },
   check: {
     title: 'فحص التنبيهات',
-    verdicts: {
+    deliveryStatuses: {
       ready: 'هاتفك جاهز للتنبيهات',
       delayed: 'قد تصل التنبيهات متأخرة',
       blocked: 'التنبيهات لا تصلك',

@@ -103,6 +103,7 @@ export const friends = {
     notSent: 'يصل التذكير بلغة صديقك',
     confirmation: 'أُرسل التذكير إلى {{name}}',
     text: 'حان وقت صلاة {{prayer}}',
+    earlyText: 'يدخل وقت {{prayer}} عند {{time}}',
     received: 'من {{name}}: حانت صلاة {{prayer}}',
     notificationBody: 'تذكير ممّن يحب لك الخير.',
     prayed: 'صلّيت',

@@ -1,7 +1,8 @@
 // The left-to-right mark, U+200E, keeps the degree sign on the right of its number.
 export const qibla = {
   title: 'القبلة',
-  location: '{{city}}، {{country}}',
+  // Android takes the direction from the first strong character, and `city` can be in Latin letters.
+  location: '\u200F{{city}}، {{country}}',
   card: {
     bearing: '\u200E{{degrees}}° من {{city}}',
     open: 'فتح البوصلة',

@@ -76,7 +76,7 @@ export const tracker = {
     next: 'اليوم التالي',
     prayedCount: '{{value}} من 5 صلوات',
     startsAt: 'يدخل وقتها عند {{time}}',
-    markRest: 'تسجيل البقية في وقتها',
+    markUnlogged: 'تسجيل البقية في وقتها',
     readOnly: 'هذا اليوم للعرض فقط. يمكن تعديل اليوم الحالي والأيام السبعة التي قبله.',
   },
   pause: {

@@ -68,7 +68,7 @@ export const alerts = {
   },
   check: {
     title: 'Alert check',
-    verdicts: {
+    deliveryStatuses: {
       ready: 'This phone is ready for alerts',
       delayed: 'Alerts may arrive late',
       blocked: 'Alerts can’t reach you',

@@ -100,6 +100,7 @@ export const friends = {
     notSent: 'They’ll read it in their own language',
     confirmation: 'Nudge sent to {{name}}',
     text: 'Time for {{prayer}}',
+    earlyText: '{{prayer}} begins at {{time}}',
     received: '{{name}}: time for {{prayer}}',
     notificationBody: 'A friend is thinking of you.',
     prayed: 'Prayed',

@@ -62,7 +62,7 @@ export const tracker = {
     next: 'Next day',
     prayedCount: '{{value}} of 5 prayed',
     startsAt: 'Starts at {{time}}',
-    markRest: 'Mark the rest on time',
+    markUnlogged: 'Mark the rest on time',
     readOnly: 'This day is read-only. You can edit today and the 7 days before it.',
   },
   pause: {

@@ -39,7 +39,7 @@ export const zakat = {
     title: 'Discard these figures?',
     message: 'They aren’t saved. To keep them, calculate and then save the result.',
     confirm: 'Discard',
-    cancel: 'Keep editing',
+    keepEditing: 'Keep editing',
   },
   result: {
     title: 'Your Zakat',

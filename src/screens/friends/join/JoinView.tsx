@@ -38,13 +38,13 @@ function JoinForm(): ReactElement {
   const context = useAppContext();
   const [displayName, setDisplayName] = useState('');
   const [showsStreak, setShowsStreak] = useState(true);
-  const join = useServerAction(() => joinCommunity(context, {displayName, showsStreak}));
+  const joinAction = useServerAction(() => joinCommunity(context, {displayName, showsStreak}));
   return (
     <Card style={styles.form}>
       <NameField
         value={displayName}
-        error={join.errorMessage}
-        onChange={join.clearError}
+        error={joinAction.errorMessage}
+        onChange={joinAction.clearError}
         onChangeText={setDisplayName}
       />
       <SwitchRow
@@ -53,7 +53,11 @@ function JoinForm(): ReactElement {
         isOn={showsStreak}
         onChange={setShowsStreak}
       />
-      <Button label={t('friends.join.action')} isBusy={join.isPending} onPress={join.start} />
+      <Button
+        label={t('friends.join.action')}
+        isBusy={joinAction.isPending}
+        onPress={joinAction.start}
+      />
     </Card>
   );
 }

@@ -13,13 +13,17 @@ export function ResumeView(): ReactElement {
   const {t} = useLocale();
   const context = useAppContext();
   const [isDeleting, setIsDeleting] = useState(false);
-  const resume = useServerAction(() => resumeProfile(context));
+  const resumeAction = useServerAction(() => resumeProfile(context));
   return (
     <>
       <ConnectionBanner />
       <JoinHero action="resume" />
-      <ErrorBanner message={resume.errorMessage} />
-      <Button label={t('friends.resume.action')} isBusy={resume.isPending} onPress={resume.start} />
+      <ErrorBanner message={resumeAction.errorMessage} />
+      <Button
+        label={t('friends.resume.action')}
+        isBusy={resumeAction.isPending}
+        onPress={resumeAction.start}
+      />
       <Button
         variant="danger"
         label={t('friends.resume.delete')}

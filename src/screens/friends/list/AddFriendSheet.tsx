@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {Button, Sheet, TextField} from '../../../components/ui';
-import {isolateText} from '../../../domain/community/displayName';
+import {isolateText} from '../../../domain/community/isolateText';
 import {useAppContext} from '../../../hooks/useAppContext';
 import {useLocale} from '../../../hooks/useLocale';
 import {addFriend} from '../../../tasks/community/editFriends';
@@ -11,7 +11,7 @@ export function AddFriendSheet({onClose}: {onClose: () => void}): ReactElement {
   const context = useAppContext();
   const [codeText, setCodeText] = useState('');
 
-  const add = useServerAction(async () => {
+  const addAction = useServerAction(async () => {
     const {friend, isNew} = await addFriend(context, codeText);
     const name = isolateText(friend.displayName);
     context.stores.snackbar.showSnackbar({
@@ -26,7 +26,11 @@ export function AddFriendSheet({onClose}: {onClose: () => void}): ReactElement {
       subtitle={t('friends.add.subtitle')}
       onClose={onClose}
       footer={
-        <Button label={t('friends.add.action')} isBusy={add.isPending} onPress={add.start} />
+        <Button
+          label={t('friends.add.action')}
+          isBusy={addAction.isPending}
+          onPress={addAction.start}
+        />
       }>
       <TextField
         label={t('friends.add.codeLabel')}
@@ -40,10 +44,10 @@ export function AddFriendSheet({onClose}: {onClose: () => void}): ReactElement {
         enterKeyHint="done"
         keyboardType="ascii-capable"
         value={codeText}
-        error={add.errorMessage}
-        onChange={add.clearError}
+        error={addAction.errorMessage}
+        onChange={addAction.clearError}
         onChangeText={setCodeText}
-        onSubmitEditing={() => add.start()}
+        onSubmitEditing={() => addAction.start()}
       />
     </Sheet>
   );

@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {Button, ListRow, Sheet} from '../../../components/ui';
-import {isolateText} from '../../../domain/community/displayName';
 import type {Friend} from '../../../domain/community/friend';
+import {isolateText} from '../../../domain/community/isolateText';
 import {useLocale} from '../../../hooks/useLocale';
 import {formatReceivedAchievement} from '../../../tasks/community/messageText';
 import {PersonHero} from '../PersonHero';

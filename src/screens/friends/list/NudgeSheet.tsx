@@ -2,8 +2,8 @@ import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ChipScroller} from '../../../components/ChipScroller';
 import {Banner, Button, Sheet} from '../../../components/ui';
-import {isolateText} from '../../../domain/community/displayName';
 import type {Friend} from '../../../domain/community/friend';
+import {isolateText} from '../../../domain/community/isolateText';
 import {findNudgeTime, listNudgeSlots} from '../../../domain/community/nudge';
 import {getCurrentSlot} from '../../../domain/prayerTimeline';
 import {useAppContext} from '../../../hooks/useAppContext';
@@ -28,7 +28,7 @@ export function NudgeSheet({friend, onClose}: {friend: Friend; onClose: () => vo
   const name = isolateText(friend.displayName);
   const sentAt = findNudgeTime(friend, selectedSlot);
 
-  const send = useServerAction(async () => {
+  const sendAction = useServerAction(async () => {
     await sendNudge(context, friend.userId, selectedSlot);
     context.services.haptics.playPulse('success');
     context.stores.snackbar.showSnackbar({message: t('friends.nudge.confirmation', {name})});
@@ -45,8 +45,8 @@ export function NudgeSheet({friend, onClose}: {friend: Friend; onClose: () => vo
           icon="bell-ring-outline"
           variant={sentAt ? 'tonal' : 'primary'}
           label={t('friends.nudge.send')}
-          isBusy={send.isPending}
-          onPress={send.start}
+          isBusy={sendAction.isPending}
+          onPress={sendAction.start}
         />
       }>
       <View style={styles.prayers}>
@@ -59,7 +59,7 @@ export function NudgeSheet({friend, onClose}: {friend: Friend; onClose: () => vo
           value={selectedSlot.prayer}
           rowStyle={styles.prayerRow}
           onChange={prayer => {
-            send.clearError();
+            sendAction.clearError();
             setSelectedPrayer(prayer);
           }}
         />
@@ -74,7 +74,7 @@ export function NudgeSheet({friend, onClose}: {friend: Friend; onClose: () => vo
             : t('friends.nudge.notSent')
         }
       />
-      <ErrorBanner message={send.errorMessage} />
+      <ErrorBanner message={sendAction.errorMessage} />
     </Sheet>
   );
 }

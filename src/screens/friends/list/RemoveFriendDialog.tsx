@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {Button, Dialog} from '../../../components/ui';
-import {isolateText} from '../../../domain/community/displayName';
 import type {Friend} from '../../../domain/community/friend';
+import {isolateText} from '../../../domain/community/isolateText';
 import {useAppContext} from '../../../hooks/useAppContext';
 import {useLocale} from '../../../hooks/useLocale';
 import {removeFriend} from '../../../tasks/community/editFriends';
@@ -25,7 +25,7 @@ export function RemoveFriendDialog({
   const [isRemoved, setIsRemoved] = useState(false);
   const name = isolateText(friend.displayName);
 
-  const remove = useServerAction(async (codeChoice: 'replace' | 'keep') => {
+  const removeAction = useServerAction(async (codeChoice: 'replace' | 'keep') => {
     await removeFriend(context, friend.userId);
     setIsRemoved(true);
     if (codeChoice === 'replace') {
@@ -35,7 +35,7 @@ export function RemoveFriendDialog({
     context.stores.snackbar.showSnackbar({message: t(`friends.remove.${messageKey}`, {name})});
     onRemoved();
   });
-  const hasCodeFailure = isRemoved && remove.errorMessage !== undefined;
+  const hasCodeFailure = isRemoved && removeAction.errorMessage !== undefined;
 
   return (
     <Dialog
@@ -43,20 +43,22 @@ export function RemoveFriendDialog({
       message={t('friends.remove.message')}
       onClose={isRemoved ? onRemoved : onCancel}>
       <ErrorBanner
-        message={hasCodeFailure ? t('friends.remove.codeUnchanged', {name}) : remove.errorMessage}
+        message={
+          hasCodeFailure ? t('friends.remove.codeUnchanged', {name}) : removeAction.errorMessage
+        }
       />
       <Button
         variant="danger"
         label={t('friends.remove.withNewCode')}
-        isBusy={remove.pendingInput === 'replace'}
-        onPress={() => remove.start('replace')}
+        isBusy={removeAction.pendingInput === 'replace'}
+        onPress={() => removeAction.start('replace')}
       />
       {!hasCodeFailure && (
         <Button
           variant="outlined"
           label={t('friends.remove.keepingCode')}
-          isBusy={remove.pendingInput === 'keep'}
-          onPress={() => remove.start('keep')}
+          isBusy={removeAction.pendingInput === 'keep'}
+          onPress={() => removeAction.start('keep')}
         />
       )}
     </Dialog>

@@ -11,7 +11,7 @@ export function LeaveDialog({onClose}: {onClose: () => void}): ReactElement {
   const context = useAppContext();
   const [isUnconfirmed, setIsUnconfirmed] = useState(false);
 
-  const leave = useServerAction(async () => {
+  const leaveAction = useServerAction(async () => {
     setIsUnconfirmed(false);
     if ((await leaveCommunity(context)) === 'unreachable') {
       setIsUnconfirmed(true);
@@ -27,12 +27,14 @@ export function LeaveDialog({onClose}: {onClose: () => void}): ReactElement {
       title={t('friends.leave.title')}
       message={t('friends.leave.message')}
       onClose={onClose}>
-      <ErrorBanner message={isUnconfirmed ? t('friends.leave.unconfirmed') : leave.errorMessage} />
+      <ErrorBanner
+        message={isUnconfirmed ? t('friends.leave.unconfirmed') : leaveAction.errorMessage}
+      />
       <Button
         variant="danger"
         label={t('friends.leave.confirm')}
-        isBusy={leave.isPending}
-        onPress={leave.start}
+        isBusy={leaveAction.isPending}
+        onPress={leaveAction.start}
       />
     </Dialog>
   );

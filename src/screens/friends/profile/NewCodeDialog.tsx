@@ -9,7 +9,7 @@ import {useServerAction} from '../useServerAction';
 export function NewCodeDialog({onClose}: {onClose: () => void}): ReactElement {
   const {t} = useLocale();
   const context = useAppContext();
-  const replace = useServerAction(async () => {
+  const replaceAction = useServerAction(async () => {
     await replaceInviteCode(context);
     context.stores.snackbar.showSnackbar({message: t('friends.invite.replaced')});
     onClose();
@@ -20,11 +20,11 @@ export function NewCodeDialog({onClose}: {onClose: () => void}): ReactElement {
       title={t('friends.invite.replaceTitle')}
       message={t('friends.invite.replaceMessage')}
       onClose={onClose}>
-      <ErrorBanner message={replace.errorMessage} />
+      <ErrorBanner message={replaceAction.errorMessage} />
       <Button
         label={t('friends.invite.replaceAction')}
-        isBusy={replace.isPending}
-        onPress={replace.start}
+        isBusy={replaceAction.isPending}
+        onPress={replaceAction.start}
       />
     </Dialog>
   );

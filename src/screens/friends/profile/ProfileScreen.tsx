@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState, type ReactElement} from 'react';
 import {ListRow, ListSection, Screen, ScreenHeader, SwitchRow} from '../../../components/ui';
-import {isolateText} from '../../../domain/community/displayName';
+import {isolateText} from '../../../domain/community/isolateText';
 import type {Membership} from '../../../domain/community/membership';
 import {useAppContext} from '../../../hooks/useAppContext';
 import {useLocale} from '../../../hooks/useLocale';
@@ -38,7 +38,7 @@ function ProfileSettings({membership}: {membership: Membership}): ReactElement {
   const context = useAppContext();
   const [overlay, setOverlay] = useState<'rename' | 'newCode' | 'leave' | null>(null);
   const closeOverlay = (): void => setOverlay(null);
-  const showStreak = useServerAction((isOn: boolean) => setStreakVisibility(context, isOn), {
+  const showStreakAction = useServerAction((isOn: boolean) => setStreakVisibility(context, isOn), {
     showsErrorSnackbar: true,
   });
   const {displayName, showsStreak} = membership;
@@ -66,8 +66,8 @@ function ProfileSettings({membership}: {membership: Membership}): ReactElement {
           icon="fire"
           title={t('friends.showStreak')}
           subtitle={t('friends.showStreakHint')}
-          isOn={showStreak.pendingInput ?? showsStreak}
-          onChange={showStreak.start}
+          isOn={showStreakAction.pendingInput ?? showsStreak}
+          onChange={showStreakAction.start}
         />
       </ListSection>
       <ListSection>

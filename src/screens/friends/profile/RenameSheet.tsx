@@ -15,19 +15,25 @@ export function RenameSheet({currentName, onClose}: RenameSheetProps): ReactElem
   const {t} = useLocale();
   const context = useAppContext();
   const [name, setName] = useState(currentName);
-  const rename = useServerAction(() => renameProfile(context, name).then(onClose));
+  const renameAction = useServerAction(() => renameProfile(context, name).then(onClose));
   return (
     <Sheet
       title={t('friends.profile.rename')}
       onClose={onClose}
-      footer={<Button label={t('common.save')} isBusy={rename.isPending} onPress={rename.start} />}>
+      footer={
+        <Button
+          label={t('common.save')}
+          isBusy={renameAction.isPending}
+          onPress={renameAction.start}
+        />
+      }>
       <NameField
         autoFocus
         value={name}
-        error={rename.errorMessage}
-        onChange={rename.clearError}
+        error={renameAction.errorMessage}
+        onChange={renameAction.clearError}
         onChangeText={setName}
-        onSubmitEditing={() => rename.start()}
+        onSubmitEditing={() => renameAction.start()}
       />
     </Sheet>
   );

@@ -1,8 +1,7 @@
 import {useMemo} from 'react';
 import {useStore} from 'zustand';
 import {selectDailyChallenge, type DailyChallenge} from '../../../domain/grow/challenges';
-import {isTrackingPaused} from '../../../domain/grow/isTrackingPaused';
-import {listPausesBetween} from '../../../domain/tracker/trackingPause';
+import {isFastExcused} from '../../../domain/grow/isFastExcused';
 import {useAppContext} from '../../../hooks/useAppContext';
 import {useLocale} from '../../../hooks/useLocale';
 import {usePrayerCalendar} from '../../../hooks/useSettings';
@@ -15,9 +14,7 @@ export function useDailyChallenge(): {title: string; dailyChallenge: DailyChalle
   const history = useTrackerHistory();
   const completions = useStore(useAppContext().stores.challengeCompletions, state => state.data);
   const {date} = history.currentSlot;
-  // A day that a pause covers in part has no fast either.
-  const isPaused =
-    isTrackingPaused(history) || listPausesBetween(history.pauses, date, date).length > 0;
+  const isPaused = isFastExcused(history);
   const dailyChallenge = useMemo(
     () => selectDailyChallenge({date, hijriOffset, isPaused, completions}),
     [date, hijriOffset, isPaused, completions],

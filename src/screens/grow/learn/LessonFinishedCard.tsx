@@ -13,7 +13,7 @@ export function LessonFinishedCard({path}: {path: LessonPath}): ReactElement {
   return (
     <Card style={styles.card}>
       <StarEmblem icon="check-bold" size={96} />
-      <View aria-live="polite">
+      <View aria-live="polite" collapsable={false}>
         <Text role="heading" variant="headline" isCentered>
           {t('grow.learn.finishedTitle')}
         </Text>

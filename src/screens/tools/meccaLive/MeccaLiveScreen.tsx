@@ -34,7 +34,7 @@ export function MeccaLiveScreen(): ReactElement {
     Math.min(width, SIZE.maxContentWidth) - 2 * SPACING.lg,
     Math.max(MIN_ARTWORK_WIDTH, height - FIXED_CONTENT_HEIGHT * fontScale),
   );
-  // The banner states an error, so the player keeps its invitation to play.
+  // The banner shows the error, so the caption falls back to the idle text.
   const captionState = state === 'error' ? 'idle' : state;
 
   return (

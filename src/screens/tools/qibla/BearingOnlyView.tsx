@@ -5,8 +5,8 @@ import {roundBearing} from '../../../domain/compass/angles';
 import {getCompassPoint} from '../../../domain/compass/compassPoint';
 import {useLocale} from '../../../hooks/useLocale';
 import {SPACING} from '../../../theme';
-import {formatDistance} from './formatting';
 import {KaabaMarker} from './KaabaMarker';
+import {formatDistance} from './qiblaFormats';
 import {SignalCard} from './SignalCard';
 import {SunCard} from './SunCard';
 

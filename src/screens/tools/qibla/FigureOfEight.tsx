@@ -15,7 +15,7 @@ const WIDTH = 76;
 const HEIGHT = 56;
 const VIEW_BOX = `${-WIDTH / 2} ${-HEIGHT / 2} ${WIDTH} ${HEIGHT}`;
 const AMPLITUDE = {x: 28, y: 13};
-const MAX_LEAN_DEG = 25;
+const MAX_ROTATION_DEG = 25;
 const TRACK_POINT_COUNT = 60;
 const LOOP_TIMING = {duration: 2800, easing: Easing.linear};
 
@@ -39,8 +39,10 @@ export function FigureOfEight(): ReactElement {
   useEffect(() => progress.set(withRepeat(withTiming(1, LOOP_TIMING), -1)), [progress]);
   const motionStyle = useAnimatedStyle(() => {
     const {x, y} = calculateTrackPoint(progress.get());
-    const leanDeg = (MAX_LEAN_DEG * x) / AMPLITUDE.x;
-    return {transform: [{translateX: x}, {translateY: y}, {rotate: `${leanDeg.toFixed(2)}deg`}]};
+    const rotationDeg = (MAX_ROTATION_DEG * x) / AMPLITUDE.x;
+    return {
+      transform: [{translateX: x}, {translateY: y}, {rotate: `${rotationDeg.toFixed(2)}deg`}],
+    };
   });
 
   return (

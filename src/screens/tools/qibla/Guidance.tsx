@@ -4,7 +4,7 @@ import {Icon, Text, type IconName} from '../../../components/ui';
 import type {CompassReading} from '../../../domain/compass/qiblaCompass';
 import {useLocale} from '../../../hooks/useLocale';
 import {SPACING} from '../../../theme';
-import {formatGuidance, getTurnDirection} from './formatting';
+import {formatGuidance, getTurnDirection} from './qiblaFormats';
 
 const DIRECTION_FONT_SIZE = 31;
 const NOTICE_FONT_SIZE = 23;

@@ -174,7 +174,7 @@ describe('states', () => {
 });
 
 describe('saved location', () => {
-  test('is not questioned while the phone keeps its clock', async () => {
+  test("has no notice while its UTC offset is the device's", async () => {
     await openCompass();
     expect(screen.queryByRole('button', {name: 'Refresh'})).toBeNull();
   });

@@ -5,8 +5,8 @@ import {getCountryName} from '../../../domain/cities';
 import type {CompassTarget} from '../../../domain/compass/qiblaCompass';
 import {getGeomagneticField, isNearMagneticPole} from '../../../domain/geomagneticField';
 import {calculateKaabaDistanceKm, calculateQiblaBearing, isAtKaaba} from '../../../domain/qibla';
-import {useAppContext} from '../../../hooks/useAppContext';
 import {useLocale} from '../../../hooks/useLocale';
+import {useNow} from '../../../hooks/useNow';
 import {useCityLabel, useSavedLocation} from '../../../hooks/useSettings';
 import {AtKaabaView} from './AtKaabaView';
 import {BearingOnlyView} from './BearingOnlyView';
@@ -25,14 +25,14 @@ function useLocationLabel(): string {
 
 /** The result changes only with the coordinates, because a new target restarts the sensors. */
 function useCompassTarget(): CompassTarget {
-  const {clock} = useAppContext().services;
+  const [openedAt] = useState(useNow());
   const {latitude, longitude} = useSavedLocation();
   return useMemo(
     () => ({
       bearingDeg: calculateQiblaBearing({latitude, longitude}),
-      field: getGeomagneticField({latitude, longitude}, clock.getNow()),
+      field: getGeomagneticField({latitude, longitude}, openedAt),
     }),
-    [latitude, longitude, clock],
+    [latitude, longitude, openedAt],
   );
 }
 

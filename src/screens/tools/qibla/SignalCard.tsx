@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {Card, IconTile} from '../../../components/ui';
 import {useLocale} from '../../../hooks/useLocale';
+import type {CompassState} from '../../../tasks/tools/startCompassSession';
 import {useColors} from '../../../theme';
-import type {CompassState} from './compassSession';
 import {FigureOfEight} from './FigureOfEight';
 import {HintRow} from './HintRow';
 

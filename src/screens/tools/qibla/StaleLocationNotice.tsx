@@ -1,29 +1,25 @@
 import {useState, type ReactElement} from 'react';
 import {Banner} from '../../../components/ui';
 import {isNearKaaba} from '../../../domain/qibla';
-import {useAppContext} from '../../../hooks/useAppContext';
 import {useLocale} from '../../../hooks/useLocale';
-import {useNow} from '../../../hooks/useNow';
-import {useCityLabel, usePrayerCalendar, useSavedLocation} from '../../../hooks/useSettings';
+import {useCityLabel, useSavedLocation} from '../../../hooks/useSettings';
+import {useHasUtcOffsetMismatch} from '../../location/useHasUtcOffsetMismatch';
 import {useLocationRefresh} from '../../location/useLocationRefresh';
 
-/** Offers a refresh when the phone keeps another clock, and on each visit close to the Kaaba. */
+/** Offers a refresh when the device's UTC offset suggests travel, and on each visit near the Kaaba. */
 export function StaleLocationNotice(): ReactElement | null {
   const {t} = useLocale();
-  const {clock} = useAppContext().services;
   const {refreshLocation, isRefreshing} = useLocationRefresh();
   const city = useCityLabel();
-  const calendar = usePrayerCalendar();
-  const now = useNow();
+  const hasOffsetMismatch = useHasUtcOffsetMismatch();
   const location = useSavedLocation();
   const [initialLocation] = useState(location);
 
-  const hasOtherClock = calendar.getUtcOffsetMin(now) !== clock.getUtcOffsetMin(now);
   const needsPreciseFix = isNearKaaba(location) && location === initialLocation;
-  if (!hasOtherClock && !needsPreciseFix) {
+  if (!hasOffsetMismatch && !needsPreciseFix) {
     return null;
   }
-  const reason = hasOtherClock ? 'otherClock' : 'nearKaaba';
+  const reason = hasOffsetMismatch ? 'otherClock' : 'nearKaaba';
   return (
     <Banner
       icon="map-marker-question-outline"

@@ -5,7 +5,7 @@ import {roundBearing} from '../../../domain/compass/angles';
 import {useIsLargeText} from '../../../hooks/useFontScale';
 import {useLocale} from '../../../hooks/useLocale';
 import {createThemedStyles, SPACING} from '../../../theme';
-import {formatDistance} from './formatting';
+import {formatDistance} from './qiblaFormats';
 
 interface StatisticsCardProps {
   bearingDeg: number;

@@ -4,8 +4,8 @@ import {getSunReference} from '../../../domain/compass/sunReference';
 import {useLocale} from '../../../hooks/useLocale';
 import {useNow} from '../../../hooks/useNow';
 import {useSavedLocation} from '../../../hooks/useSettings';
-import {formatSunGuidance} from './formatting';
 import {HintRow} from './HintRow';
+import {formatSunGuidance} from './qiblaFormats';
 import {SunDiagram} from './SunDiagram';
 
 const ICON_BY_STATUS = {belowHorizon: 'weather-night', overhead: 'white-balance-sunny'} as const;

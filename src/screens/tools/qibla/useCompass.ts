@@ -5,7 +5,11 @@ import {useStore} from 'zustand';
 import {shallow} from 'zustand/shallow';
 import type {CompassTarget} from '../../../domain/compass/qiblaCompass';
 import {useAppContext} from '../../../hooks/useAppContext';
-import {INITIAL_COMPASS_STATE, startCompassSession, type CompassState} from './compassSession';
+import {
+  INITIAL_COMPASS_STATE,
+  startCompassSession,
+  type CompassState,
+} from '../../../tasks/tools/startCompassSession';
 
 /** Fills the frames between samples, which arrive more slowly than the display refreshes. */
 const HEADING_INTERPOLATION = {duration: 60, easing: Easing.linear};

@@ -1,8 +1,8 @@
 import {useEffect, useEffectEvent, useRef} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import {useLocale} from '../../../hooks/useLocale';
-import type {CompassState} from './compassSession';
-import {formatGuidance} from './formatting';
+import type {CompassState} from '../../../tasks/tools/startCompassSession';
+import {formatGuidance} from './qiblaFormats';
 
 /** Long enough for a screen reader to finish one instruction. */
 const ANNOUNCEMENT_INTERVAL_MS = 2500;

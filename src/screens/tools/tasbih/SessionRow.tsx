@@ -4,11 +4,11 @@ import {Text} from '../../../components/ui';
 import type {TasbihSession} from '../../../domain/tasbih/history';
 import {useAppContext} from '../../../hooks/useAppContext';
 import {useLocale} from '../../../hooks/useLocale';
+import {useNumberFormat} from '../../../hooks/useNumberFormat';
 import {usePrayerCalendar} from '../../../hooks/useSettings';
 import {deleteSession} from '../../../tasks/tools/tasbihHistory';
 import {SPACING} from '../../../theme';
 import {HistoryRow} from '../HistoryRow';
-import {useNumberFormat} from '../useNumberFormat';
 
 interface SessionRowProps {
   session: TasbihSession;

@@ -4,10 +4,10 @@ import {HeroCard, Text} from '../../../components/ui';
 import {calculateTotals, type TasbihSession} from '../../../domain/tasbih/history';
 import {useLocale} from '../../../hooks/useLocale';
 import {useNow} from '../../../hooks/useNow';
+import {useNumberFormat} from '../../../hooks/useNumberFormat';
 import {usePrayerCalendar} from '../../../hooks/useSettings';
 import {createThemedStyles, RADIUS, SPACING} from '../../../theme';
 import {HeroFigure} from '../HeroFigure';
-import {useNumberFormat} from '../useNumberFormat';
 import {WeekChart} from './WeekChart';
 
 const RECENT_PERIODS = ['today', 'lastSevenDays'] as const;

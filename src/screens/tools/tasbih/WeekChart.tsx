@@ -5,9 +5,9 @@ import type {IsoDate} from '../../../domain/calendarDate';
 import {listDailyTotals} from '../../../domain/tasbih/dailyTotals';
 import type {TasbihSession} from '../../../domain/tasbih/history';
 import {useLocale} from '../../../hooks/useLocale';
+import {useNumberFormat} from '../../../hooks/useNumberFormat';
 import {usePrayerCalendar} from '../../../hooks/useSettings';
 import {createThemedStyles, RADIUS, SPACING} from '../../../theme';
-import {useNumberFormat} from '../useNumberFormat';
 
 const TRACK_HEIGHT = 64;
 const TRACK_WIDTH = 14;

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../../../components/ui';
+import {useNumberFormat} from '../../../hooks/useNumberFormat';
 import {SPACING, TEXT_VARIANTS} from '../../../theme';
-import {useNumberFormat} from '../useNumberFormat';
 
 /** Keeps a minus sign on the left of its digits in a right-to-left paragraph. */
 const LEFT_TO_RIGHT_MINUS = '\u200E−';

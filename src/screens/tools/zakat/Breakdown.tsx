@@ -4,8 +4,8 @@ import {Card, Divider, Text} from '../../../components/ui';
 import type {AssetName, ZakatResult} from '../../../domain/zakat/calculateZakat';
 import type {ZakatFigures} from '../../../domain/zakat/figures';
 import {useLocale} from '../../../hooks/useLocale';
+import {useNumberFormat} from '../../../hooks/useNumberFormat';
 import {SPACING} from '../../../theme';
-import {useNumberFormat} from '../useNumberFormat';
 import {AmountRow} from './AmountRow';
 
 interface BreakdownProps {

@@ -4,8 +4,8 @@ import {Badge, Card, Text} from '../../../components/ui';
 import {NISAB_GRAMS, type ZakatResult} from '../../../domain/zakat/calculateZakat';
 import type {Metal} from '../../../domain/zakat/figures';
 import {useLocale} from '../../../hooks/useLocale';
+import {useNumberFormat} from '../../../hooks/useNumberFormat';
 import {RADIUS, SPACING, useColors} from '../../../theme';
-import {useNumberFormat} from '../useNumberFormat';
 import {AmountRow} from './AmountRow';
 
 function getRelation({isNisabReached, nisabDifference}: ZakatResult): 'above' | 'equal' | 'below' {

@@ -3,8 +3,8 @@ import {View} from 'react-native';
 import {Button, Text} from '../../../components/ui';
 import {formatFieldText} from '../../../domain/zakat/form';
 import {useLocale} from '../../../hooks/useLocale';
+import {useNumberFormat} from '../../../hooks/useNumberFormat';
 import {createThemedStyles, RADIUS, SPACING} from '../../../theme';
-import {useNumberFormat} from '../useNumberFormat';
 
 interface ReadingChoiceProps {
   /** The decimal values that an ambiguous text could mean. */

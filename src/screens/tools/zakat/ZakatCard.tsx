@@ -1,16 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useLocale} from '../../../hooks/useLocale';
+import {useNumberFormat} from '../../../hooks/useNumberFormat';
 import {TOOL_ARTWORK_SIZE, ToolCard} from '../ToolCard';
-import {useNumberFormat} from '../useNumberFormat';
-import {useCalculations} from './useCalculations';
+import {useSavedCalculations} from './useSavedCalculations';
 import {ZakatEmblem} from './ZakatEmblem';
 
 export function ZakatCard(): ReactElement {
   const {t} = useLocale();
   const {formatNumber} = useNumberFormat();
   const navigation = useNavigation();
-  const [latest] = useCalculations();
+  const [latest] = useSavedCalculations();
   return (
     <ToolCard
       title={t('zakat.title')}

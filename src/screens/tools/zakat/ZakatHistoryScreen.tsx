@@ -6,19 +6,19 @@ import {convertToHijriDate} from '../../../domain/hijri';
 import type {ZakatCalculation} from '../../../domain/zakat/figures';
 import {useAppContext} from '../../../hooks/useAppContext';
 import {useLocale} from '../../../hooks/useLocale';
+import {useNumberFormat} from '../../../hooks/useNumberFormat';
 import {usePrayerCalendar} from '../../../hooks/useSettings';
 import {deleteCalculation} from '../../../tasks/tools/zakatHistory';
 import {HistoryList} from '../HistoryList';
 import {HistoryRow} from '../HistoryRow';
-import {useNumberFormat} from '../useNumberFormat';
 import {IntroCard} from './IntroCard';
-import {useCalculations} from './useCalculations';
+import {useSavedCalculations} from './useSavedCalculations';
 import {ZakatEmblem} from './ZakatEmblem';
 
 export function ZakatHistoryScreen(): ReactElement {
   const {t} = useLocale();
   const {stores} = useAppContext();
-  const calculations = useCalculations();
+  const calculations = useSavedCalculations();
   return (
     <Screen isScrollable={false} header={<ScreenHeader title={t('zakat.history.title')} />}>
       <StorageGate requiredStores={[stores.zakatHistory]}>

@@ -2,15 +2,17 @@ import {useNavigation, useRoute, type RouteProp} from '@react-navigation/native'
 import {useState, type ReactElement} from 'react';
 import {Banner, Button, HeroCard, Screen, ScreenHeader, Text} from '../../../components/ui';
 import {calculateZakat} from '../../../domain/zakat/calculateZakat';
+import {areFiguresEqual} from '../../../domain/zakat/figures';
 import {useAppContext} from '../../../hooks/useAppContext';
 import {useLocale} from '../../../hooks/useLocale';
+import {useNumberFormat} from '../../../hooks/useNumberFormat';
 import {usePrayerCalendar} from '../../../hooks/useSettings';
 import type {ToolRoutes} from '../../../navigation/routes/toolRoutes';
 import {saveCalculation} from '../../../tasks/tools/zakatHistory';
 import {HeroFigure} from '../HeroFigure';
-import {useNumberFormat} from '../useNumberFormat';
 import {Breakdown} from './Breakdown';
 import {NisabComparison} from './NisabComparison';
+import {useSavedCalculations} from './useSavedCalculations';
 
 export function ZakatResultScreen(): ReactElement {
   const {t, formatDate} = useLocale();
@@ -55,7 +57,11 @@ function ResultAction({figures, createdAt}: ToolRoutes['ZakatResult']): ReactEle
   const context = useAppContext();
   const {t} = useLocale();
   const navigation = useNavigation();
-  const [isSaved, setIsSaved] = useState(false);
+  const calculations = useSavedCalculations();
+  // Figures equal to an earlier calculation can be saved again, so the history alone is not enough.
+  const [wasSavedOnThisVisit, setWasSavedOnThisVisit] = useState(false);
+  const isSaved =
+    wasSavedOnThisVisit && calculations.some(saved => areFiguresEqual(saved, figures));
   if (createdAt !== undefined) {
     return (
       <Button
@@ -75,7 +81,7 @@ function ResultAction({figures, createdAt}: ToolRoutes['ZakatResult']): ReactEle
   ) : (
     <Button
       label={t('zakat.result.save')}
-      onPress={() => setIsSaved(saveCalculation(context, figures))}
+      onPress={() => setWasSavedOnThisVisit(saveCalculation(context, figures))}
     />
   );
 }

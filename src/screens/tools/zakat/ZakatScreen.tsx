@@ -1,13 +1,13 @@
 import {useNavigation, useRoute, type RouteProp} from '@react-navigation/native';
 import {useRef, useState, type ReactElement} from 'react';
 import {Keyboard, StyleSheet, type TextInput} from 'react-native';
+import {DiscardGuard} from '../../../components/DiscardGuard';
 import {Button, IconButton, Screen, ScreenHeader, SegmentedControl} from '../../../components/ui';
 import {NISAB_GRAMS} from '../../../domain/zakat/calculateZakat';
 import {METALS, type ZakatField} from '../../../domain/zakat/figures';
 import {useLocale} from '../../../hooks/useLocale';
 import type {ToolRoutes} from '../../../navigation/routes/toolRoutes';
 import {AmountField} from './AmountField';
-import {DiscardGuard} from './DiscardGuard';
 import {FormSection} from './FormSection';
 import {IntroCard} from './IntroCard';
 import {useZakatForm} from './useZakatForm';
@@ -85,7 +85,7 @@ export function ZakatScreen(): ReactElement {
         {renderField('goldG')}
       </FormSection>
       <FormSection name="debts">{renderField('debts')}</FormSection>
-      <DiscardGuard isEnabled={form.hasUnsavedInput} />
+      <DiscardGuard localeArea="zakat" hasUnsavedInput={form.hasUnsavedInput} />
     </Screen>
   );
 }

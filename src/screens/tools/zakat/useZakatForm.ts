@@ -12,8 +12,8 @@ import {
   type ParsedZakatForm,
   type ZakatForm,
 } from '../../../domain/zakat/form';
-import {useNumberFormat} from '../useNumberFormat';
-import {useCalculations} from './useCalculations';
+import {useNumberFormat} from '../../../hooks/useNumberFormat';
+import {useSavedCalculations} from './useSavedCalculations';
 
 interface ZakatFormState extends ZakatForm, ParsedZakatForm {
   /** True if something is typed and no saved calculation has the same figures. */
@@ -24,7 +24,7 @@ interface ZakatFormState extends ZakatForm, ParsedZakatForm {
 
 export function useZakatForm(initialFigures: ZakatFigures | undefined): ZakatFormState {
   const {decimalSeparator} = useNumberFormat();
-  const calculations = useCalculations();
+  const calculations = useSavedCalculations();
   const [form, setForm] = useState(() =>
     initialFigures ? createZakatForm(initialFigures, decimalSeparator) : EMPTY_ZAKAT_FORM,
   );

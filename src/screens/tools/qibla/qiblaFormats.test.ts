@@ -1,5 +1,5 @@
 import {createLocale} from '../../../i18n/locale';
-import {formatDistance, formatSunGuidance} from './formatting';
+import {formatDistance, formatSunGuidance} from './qiblaFormats';
 
 const {t} = createLocale({language: 'en', uses24HourClock: true});
 

@@ -1,5 +1,5 @@
 import type {TFunction} from 'i18next';
-import type {CompassState} from './compassSession';
+import type {CompassState} from '../../../tasks/tools/startCompassSession';
 
 const METERS_PER_KM = 1000;
 const MAX_FRACTIONAL_DISTANCE_KM = 10;

@@ -1,8 +1,8 @@
-import {DEFAULT_NOW} from '../../../../dev/fakes/clock';
-import {createFakeMotionSensors} from '../../../../dev/fakes/motionSensors';
-import {LONDON} from '../../../../dev/scenarios/locations';
-import {getGeomagneticField} from '../../../domain/geomagneticField';
-import {startCompassSession} from './compassSession';
+import {DEFAULT_NOW} from '../../../dev/fakes/clock';
+import {createFakeMotionSensors} from '../../../dev/fakes/motionSensors';
+import {LONDON} from '../../../dev/scenarios/locations';
+import {getGeomagneticField} from '../../domain/geomagneticField';
+import {startCompassSession} from './startCompassSession';
 
 const TARGET = {bearingDeg: 119, field: getGeomagneticField(LONDON, new Date(DEFAULT_NOW))};
 
@@ -27,10 +27,15 @@ afterEach(() => {
   jest.clearAllTimers();
 });
 
-test('the heading follows every sample, and the state 5 times a second', () => {
-  const {onHeading, onState} = startSession();
+test('the heading follows every sample', () => {
+  const {onHeading} = startSession();
   jest.advanceTimersByTime(1000);
   expect(onHeading).toHaveBeenCalledTimes(50);
+});
+
+test('the state is published 5 times a second', () => {
+  const {onState} = startSession();
+  jest.advanceTimersByTime(1000);
   expect(onState).toHaveBeenCalledTimes(5);
 });
 

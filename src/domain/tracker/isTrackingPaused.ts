@@ -1,5 +1,5 @@
-import type {TrackerHistory} from '../tracker/prayerStatus';
-import {findOpenPause, findPause} from '../tracker/trackingPause';
+import type {TrackerHistory} from './prayerStatus';
+import {findOpenPause, findPause} from './trackingPause';
 
 /** An open pause counts at once, even if its first excused prayer has yet to start. */
 export function isTrackingPaused({pauses, currentSlot}: TrackerHistory): boolean {

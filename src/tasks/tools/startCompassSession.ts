@@ -1,17 +1,17 @@
-import {calculateTurn, roundBearing} from '../../../domain/compass/angles';
-import type {MotionSample} from '../../../domain/compass/motionSample';
+import {calculateTurn, roundBearing} from '../../domain/compass/angles';
+import type {MotionSample} from '../../domain/compass/motionSample';
 import {
   createQiblaCompass,
   type CompassReading,
   type CompassTarget,
-} from '../../../domain/compass/qiblaCompass';
-import type {MotionSensors} from '../../../services/motionSensors';
-import type {Unsubscribe} from '../../../services/subscription';
+} from '../../domain/compass/qiblaCompass';
+import type {MotionSensors} from '../../services/motionSensors';
+import type {Unsubscribe} from '../../services/subscription';
 
 const STATE_INTERVAL_MS = 200;
 const SILENCE_TIMEOUT_MS = 3000;
 
-/** What the screen says in words. Angles are whole degrees, and `turnDeg` is clockwise positive. */
+/** The values shown as text. Angles are whole degrees, and `turnDeg` is clockwise positive. */
 export interface CompassState {
   status: CompassReading['status'] | 'silent' | 'unavailable';
   headingDeg: number;

@@ -1,6 +1,6 @@
 import {useStore} from 'zustand';
-import {groupDigits} from '../../domain/groupDigits';
-import {useAppContext} from '../../hooks/useAppContext';
+import {groupDigits} from '../domain/groupDigits';
+import {useAppContext} from './useAppContext';
 
 interface NumberFormat {
   decimalSeparator: string;

@@ -1,10 +1,10 @@
 import {useStore} from 'zustand';
 import {useAppContext} from '../../hooks/useAppContext';
 
-export type AlertVerdict = 'ready' | 'delayed' | 'blocked' | 'failed';
+export type DeliveryStatus = 'ready' | 'delayed' | 'blocked' | 'failed';
 
 /** Summarizes whether alerts can arrive on time. Returns null until the permissions are known. */
-export function useAlertVerdict(): AlertVerdict | null {
+export function useDeliveryStatus(): DeliveryStatus | null {
   const {permissions, hasSyncFailed} = useStore(useAppContext().stores.alertStatus);
   if (permissions && permissions.notifications !== 'granted') {
     return 'blocked';
