@@ -14,9 +14,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 export function TabNavigator(): ReactElement {
   useAppLinks();
   return (
-    <Tab.Navigator
-      tabBar={props => <TabBar {...props} />}
-      screenOptions={{headerShown: false, freezeOnBlur: true}}>
+    <Tab.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{headerShown: false}}>
       <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Tracker" component={TrackerScreen} />
       <Tab.Screen name="Grow" component={GrowScreen} />
