@@ -41,8 +41,7 @@ export function getIdentity({communityApi}: FakeServices, displayName: string): 
   return {database, caller};
 }
 
-export function createMemberProfile({communityApi, clock}: FakeServices): void {
-  communityApi.database.clock = clock;
+export function createMemberProfile({communityApi}: FakeServices): void {
   createProfile(communityApi.database, {displayName: MEMBER_NAME, streak: 0});
 }
 
