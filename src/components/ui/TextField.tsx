@@ -1,11 +1,5 @@
-import {useContext, useEffect, useState, type ReactElement, type Ref} from 'react';
-import {
-  AccessibilityInfo,
-  TextInput,
-  View,
-  type TextInputProps,
-  type TextStyle,
-} from 'react-native';
+import {useContext, useState, type ReactElement, type Ref} from 'react';
+import {TextInput, View, type TextInputProps, type TextStyle} from 'react-native';
 import {useFontScale} from '../../hooks/useFontScale';
 import {useLocale} from '../../hooks/useLocale';
 import {
@@ -13,14 +7,14 @@ import {
   ColorSchemeContext,
   createThemedStyles,
   FONT_FAMILIES,
-  RADIUS,
   SIZE,
-  SPACING,
   TEXT_VARIANTS,
   useColors,
 } from '../../theme';
+import {FieldFrame} from './FieldFrame';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
+import {useFieldBoxStyles} from './useFieldBoxStyles';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'> {
   label: string;
@@ -45,6 +39,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
+  const boxStyles = useFieldBoxStyles();
   const colors = useColors();
   const colorScheme = useContext(ColorSchemeContext);
   const locale = useLocale();
@@ -57,21 +52,15 @@ export function TextField({
     writingDirection: direction ?? locale.direction,
   };
   const hasError = error !== undefined;
-  const note = error ?? hint;
-
-  // A live region would reach only Android's screen reader.
-  useEffect(() => {
-    if (error !== undefined) {
-      AccessibilityInfo.announceForAccessibility(error);
-    }
-  }, [error]);
 
   return (
-    <View style={styles.field}>
-      <Text aria-hidden variant="small" font="medium" color="textMuted">
-        {label}
-      </Text>
-      <View style={[styles.box, isFocused && styles.focusedBox, hasError && styles.invalidBox]}>
+    <FieldFrame label={label} error={error} hint={hint}>
+      <View
+        style={[
+          boxStyles.box,
+          isFocused && boxStyles.focusedBox,
+          hasError && boxStyles.invalidBox,
+        ]}>
         {icon && <Icon name={icon} color="textMuted" />}
         <TextInput
           aria-label={label}
@@ -93,29 +82,11 @@ export function TextField({
           </Text>
         )}
       </View>
-      {note !== undefined && (
-        <Text variant="small" color={hasError ? 'error' : 'textMuted'}>
-          {note}
-        </Text>
-      )}
-    </View>
+    </FieldFrame>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  field: {gap: 6},
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: 14,
-    borderRadius: RADIUS.row,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.surface,
-  },
-  focusedBox: {borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}`},
-  invalidBox: {borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}`},
   input: {
     flex: 1,
     minWidth: 0,

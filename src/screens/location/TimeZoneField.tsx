@@ -1,9 +1,9 @@
 import {useState, type ReactElement} from 'react';
-import {Keyboard, View} from 'react-native';
-import {Icon, Text, Touchable} from '../../components/ui';
+import {Keyboard, StyleSheet} from 'react-native';
+import {FieldFrame, Icon, Text, Touchable, useFieldBoxStyles} from '../../components/ui';
 import type {Coordinates} from '../../domain/geography';
 import {useLocale} from '../../hooks/useLocale';
-import {createThemedStyles, RADIUS, SIZE, SPACING} from '../../theme';
+import {SIZE} from '../../theme';
 import {TimeZoneSheet} from './TimeZoneSheet';
 import {useTimeZoneFormatter} from './useTimeZoneFormatter';
 
@@ -21,7 +21,7 @@ export function TimeZoneField({
   error,
   onChange,
 }: TimeZoneFieldProps): ReactElement {
-  const styles = useStyles();
+  const boxStyles = useFieldBoxStyles();
   const {t} = useLocale();
   const formatTimeZone = useTimeZoneFormatter();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -40,23 +40,17 @@ export function TimeZoneField({
   }
 
   return (
-    <View style={styles.field}>
-      <Text aria-hidden variant="small" font="medium" color="textMuted">
-        {label}
-      </Text>
+    <FieldFrame label={label} error={error} hint={t('location.timeZone.hint')}>
       <Touchable
         aria-label={`${label}, ${value}`}
         onPress={openSheet}
-        style={[styles.box, hasError && styles.invalidBox]}>
+        style={[boxStyles.box, hasError && boxStyles.invalidBox, styles.button]}>
         <Icon name="map-clock-outline" color="textMuted" />
         <Text font="medium" color={timeZone === null ? 'textMuted' : 'text'} style={styles.value}>
           {value}
         </Text>
         <Icon name="chevron-down" color="textMuted" />
       </Touchable>
-      <Text aria-live="polite" variant="small" color={hasError ? 'error' : 'textMuted'}>
-        {error ?? t('location.timeZone.hint')}
-      </Text>
       {isSheetOpen && (
         <TimeZoneSheet
           selectedZone={timeZone}
@@ -65,23 +59,11 @@ export function TimeZoneField({
           onClose={() => setIsSheetOpen(false)}
         />
       )}
-    </View>
+    </FieldFrame>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  field: {gap: 6},
-  box: {
-    minHeight: SIZE.button,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: 14,
-    borderRadius: RADIUS.row,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.surface,
-  },
-  invalidBox: {borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}`},
+const styles = StyleSheet.create({
+  button: {minHeight: SIZE.button},
   value: {flex: 1},
-}));
+});

@@ -1,7 +1,6 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
-import {IconButton, Screen, Text} from '../../components/ui';
+import {HeaderBar, Screen, Text} from '../../components/ui';
 import {useLocale} from '../../hooks/useLocale';
 import {createThemedStyles, RADIUS, SIZE, SPACING} from '../../theme';
 
@@ -36,14 +35,8 @@ export function StepScreen({step, illustration, footer, children}: StepScreenPro
 function StepHeader({stepNumber}: {stepNumber: number}): ReactElement {
   const styles = useStyles();
   const {t} = useLocale();
-  const navigation = useNavigation();
   return (
-    <View style={styles.header}>
-      <IconButton
-        icon="chevron-left"
-        label={t('common.back')}
-        onPress={() => navigation.goBack()}
-      />
+    <HeaderBar>
       <View
         accessible
         role="progressbar"
@@ -53,23 +46,17 @@ function StepHeader({stepNumber}: {stepNumber: number}): ReactElement {
           <View key={step} style={[styles.segment, index < stepNumber && styles.filledSegment]} />
         ))}
       </View>
-    </View>
+    </HeaderBar>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-  },
   progress: {
     flex: 1,
     flexDirection: 'row',
     justifyContent: 'center',
     gap: 6,
-    marginEnd: SIZE.touchTarget,
+    marginEnd: SIZE.touchTarget + SPACING.sm,
   },
   segment: {width: 32, height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.border},
   filledSegment: {backgroundColor: colors.primary},
