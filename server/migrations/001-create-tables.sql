@@ -53,6 +53,5 @@ CREATE TABLE messages (
   UNIQUE (sender_id, recipient_id, prayer_date, prayer)
 ) STRICT, WITHOUT ROWID;
 
-CREATE INDEX unread_messages ON messages (recipient_id, sender_id, read_at) WHERE read_at IS NULL;
 CREATE INDEX achievement_messages ON messages (recipient_id, sender_id, sequence)
   WHERE kind = 'achievement';

@@ -1,3 +1,4 @@
+import {createDeletionQueue} from '../database/deletionQueue.js';
 import {parseDisplayName} from '../domain/displayName.js';
 import type {Repositories} from '../repositories/index.js';
 import {createReference, NoContent} from '../schemas/common.js';
@@ -57,8 +58,9 @@ export function registerProfileRoutes(app: TypedApp, {profiles}: Repositories): 
     return profiles.getProfile(profileId);
   });
 
-  app.delete('/profiles/me', {schema: DELETE_PROFILE}, ({profileId}, reply) => {
-    profiles.deleteProfile(profileId);
-    reply.code(204).send(null);
+  const deletionQueue = createDeletionQueue(profiles);
+  app.delete('/profiles/me', {schema: DELETE_PROFILE}, async ({profileId}, reply) => {
+    await deletionQueue.push(profileId);
+    return reply.code(204).send(null);
   });
 }
