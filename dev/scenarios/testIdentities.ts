@@ -1,6 +1,7 @@
 import {subMinutes} from 'date-fns/subMinutes';
 import type {ApiSchemas} from '../../src/services/communityApi';
 import {resumeProfile} from '../../src/tasks/community/joinCommunity';
+import {sendNudge} from '../../src/tasks/community/sendMessage';
 import type {FakeServices} from '../fakes';
 import type {RouteContext} from '../fakes/communityServer/database';
 import {addFriend} from '../fakes/communityServer/friendRoutes';
@@ -27,7 +28,6 @@ const MESSAGES: TestMessage[] = [
   {from: 'Yusuf', prayer: 'fajr', ageMin: 530, isRead: true},
   {from: 'Yusuf', achievement: {type: 'onTimeRate', value: 100}, ageMin: 320, isRead: true},
   {from: 'Maryam', achievement: {type: 'streak', value: 40}, ageMin: 130},
-  {from: MEMBER_NAME, to: 'Yusuf', prayer: 'asr', ageMin: 17},
   {from: 'Maryam', prayer: 'asr', ageMin: 4},
 ];
 
@@ -85,12 +85,19 @@ export async function seedStoredToken(context: ScenarioContext): Promise<void> {
   await services.secureStorage.setToken(getIdentity(services, MEMBER_NAME).caller.token);
 }
 
+function nudgeForAsr(context: ScenarioContext, displayName: string): Promise<void> {
+  const {userId} = getIdentity(context.services, displayName).caller.profile;
+  const date = context.services.clock.getNow().toISOString().slice(0, 10);
+  return sendNudge(context, userId, {date, prayer: 'asr'});
+}
+
 /** A member of the fake server with five friends and two unread messages. */
 export const MEMBER_SCENARIO = {
   configure: createCommunity,
   seed: async context => {
     await seedStoredToken(context);
     await resumeProfile(context);
+    await nudgeForAsr(context, 'Yusuf');
     context.services.communityApi.requests.setState([], true);
   },
 } satisfies Scenario;

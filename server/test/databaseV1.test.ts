@@ -48,14 +48,12 @@ describe('a version-1 database', () => {
         displayName: 'المستخدم الثاني',
         streak: 40,
         lastAchievement: SHARED_ACHIEVEMENT,
-        recentNudges: [{prayer: 'fajr', date: '2027-03-10', createdAt: '2027-03-10T05:10:00.000Z'}],
       },
       {
         userId: THIRD_USER_ID,
         displayName: 'Third user',
         streak: null,
         lastAchievement: null,
-        recentNudges: [],
       },
     ]);
   });

@@ -14,7 +14,6 @@ describe('POST /friends', () => {
       displayName: 'User',
       streak: 4,
       lastAchievement: null,
-      recentNudges: [],
     });
   });
 

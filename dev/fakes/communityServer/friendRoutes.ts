@@ -1,9 +1,8 @@
 import {differenceInHours} from 'date-fns/differenceInHours';
 import {CommunityError} from '../../../src/domain/community/communityError';
-import {findNudgeSlot} from '../../../src/domain/community/nudge';
 import type {ApiSchemas} from '../../../src/services/communityApi';
 import type {Account, RouteContext} from './database';
-import {getUtcDate, listMessages} from './messageRoutes';
+import {listMessages} from './messageRoutes';
 
 const MAX_FRIEND_COUNT = 200;
 const STREAK_LIFETIME_HOURS = 48;
@@ -25,12 +24,6 @@ function buildFriend({database, caller}: RouteContext, friend: Account): ApiSche
           createdAt: lastMessage.createdAt,
         }
       : null,
-    recentNudges: listMessages(database, caller.profile.userId, userId).flatMap(message => {
-      const slot = findNudgeSlot(message);
-      return slot && slot.date >= getUtcDate(database, -1)
-        ? [{...slot, createdAt: message.createdAt}]
-        : [];
-    }),
   };
 }
 

@@ -11,7 +11,7 @@ const ACHIEVEMENT_WINDOW_HOURS = 24;
 
 type Message = ApiSchemas['Message'];
 
-export function getUtcDate({clock}: FakeDatabase, offsetDays = 0): IsoDate {
+function getUtcDate({clock}: FakeDatabase, offsetDays = 0): IsoDate {
   return shiftDate(clock.getNow().toISOString().slice(0, 10), offsetDays);
 }
 

@@ -23,12 +23,8 @@ export function parseMessageContent(request: SendMessageRequest, nowMs: number):
     throw new ApiError('PRAYER_REQUIRED');
   }
   const date = request.date ?? formatUtcDate(nowMs);
-  if (date < getEarliestNudgeDate(nowMs) || date > formatUtcDate(nowMs + DAY_MS)) {
+  if (date < formatUtcDate(nowMs - DAY_MS) || date > formatUtcDate(nowMs + DAY_MS)) {
     throw new ApiError('DATE_OUT_OF_RANGE');
   }
   return {kind, prayer, date, body, achievement: null};
-}
-
-export function getEarliestNudgeDate(nowMs: number): string {
-  return formatUtcDate(nowMs - DAY_MS);
 }

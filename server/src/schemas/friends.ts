@@ -1,15 +1,10 @@
 import {Type, type Static} from 'typebox';
-import {allowNull, CalendarDate, createReference, Instant, Uuid} from './common.js';
-import {Achievement, Prayer} from './messages.js';
+import {allowNull, createReference, Instant, Uuid} from './common.js';
+import {Achievement} from './messages.js';
 
 const SharedAchievement = Type.Object(
   {body: Type.String(), achievement: allowNull(createReference(Achievement)), createdAt: Instant},
   {$id: 'SharedAchievement'},
-);
-
-const SentNudge = Type.Object(
-  {prayer: createReference(Prayer), date: CalendarDate, createdAt: Instant},
-  {$id: 'SentNudge'},
 );
 
 export const Friend = Type.Object(
@@ -21,10 +16,6 @@ export const Friend = Type.Object(
     }),
     lastAchievement: allowNull(createReference(SharedAchievement), {
       description: 'The latest achievement that this friend sent to the caller.',
-    }),
-    recentNudges: Type.Array(createReference(SentNudge), {
-      description:
-        "The caller's nudges to this friend, dated yesterday (UTC) or later, in any order.",
     }),
   },
   {$id: 'Friend'},
@@ -41,4 +32,4 @@ export const AddFriendRequest = Type.Object(
   {$id: 'AddFriendRequest'},
 );
 
-export const FRIEND_SCHEMAS = [SharedAchievement, SentNudge, Friend, FriendList, AddFriendRequest];
+export const FRIEND_SCHEMAS = [SharedAchievement, Friend, FriendList, AddFriendRequest];

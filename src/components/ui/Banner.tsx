@@ -12,7 +12,7 @@ import {Text} from './Text';
 const VARIANT_BY_TONE = {info: 'tonal', notice: 'accentTonal', error: 'danger'} as const;
 
 /** Below this text width, before the font scale, the action wraps onto its own line. */
-const MIN_COPY_WIDTH = 160;
+const MIN_TEXT_WIDTH = 160;
 
 interface BannerProps {
   icon: IconName;
@@ -41,7 +41,7 @@ export function Banner({
         <View
           accessible
           aria-live="polite"
-          style={[styles.copy, {flexBasis: MIN_COPY_WIDTH * fontScale}]}>
+          style={[styles.textColumn, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
           {title !== undefined && (
             <Text font="bold" size={15}>
               {title}
@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  copy: {flexGrow: 1, flexShrink: 1},
+  textColumn: {flexGrow: 1, flexShrink: 1},
   action: {flexShrink: 1},
 });

@@ -15,7 +15,7 @@ export function EmptyState({illustration, title, message, action}: EmptyStatePro
   return (
     <View style={styles.container}>
       {illustration}
-      <View style={styles.copy}>
+      <View style={styles.textColumn}>
         <Text role="heading" variant="headline" isCentered>
           {title}
         </Text>
@@ -36,6 +36,6 @@ const styles = StyleSheet.create({
     gap: SPACING.xl,
     padding: SPACING.lg,
   },
-  copy: {alignSelf: 'stretch', gap: SPACING.xs},
+  textColumn: {alignSelf: 'stretch', gap: SPACING.xs},
   action: {minWidth: 180, maxWidth: '100%'},
 });

@@ -35,7 +35,7 @@ export function ListRow({
       {icon && !isLargeText && (
         <IconTile icon={icon} size={40} variant={isDestructive ? 'danger' : 'tonal'} />
       )}
-      <View style={styles.copy}>
+      <View style={styles.textColumn}>
         <Text font="medium" color={isDestructive ? 'error' : 'text'}>
           {title}
         </Text>
@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: 10,
   },
-  copy: {flex: 1},
+  textColumn: {flex: 1},
 });

@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {achievementSchema, type Achievement} from '../achievement';
 import {friendSchema, type Friend} from './friend';
 import {inboxPageSchema} from './message';
+import {sentNudgeSchema} from './sentNudges';
 
 const sentAchievementSchema = achievementSchema.extend({
   recipientIds: z.array(z.string()),
@@ -22,6 +23,7 @@ export const membershipSchema = z.object({
   friends: z.array(friendSchema),
   /** The first page only. */
   inbox: inboxPageSchema,
+  sentNudges: z.array(sentNudgeSchema),
   sentAchievements: z.array(sentAchievementSchema),
 });
 export type Membership = z.infer<typeof membershipSchema>;
@@ -34,6 +36,7 @@ export function createMembership(
     streakPublishedAt: null,
     friends: [],
     inbox: {messages: [], unreadCount: 0, nextCursor: null},
+    sentNudges: [],
     sentAchievements: [],
   };
 }

@@ -5,7 +5,6 @@ import {compareSlots, getNextSlot, type PrayerSlot} from '../prayerSlot';
 import {getSlotEnd} from '../prayerTimeline';
 import {getDayLogs} from '../tracker/prayerLog';
 import {getPrayerStatus, type TrackerHistory} from '../tracker/prayerStatus';
-import type {Friend} from './friend';
 import type {Message} from './message';
 
 interface RecipientState {
@@ -20,12 +19,6 @@ export function listNudgeSlots(currentSlot: PrayerSlot): PrayerSlot[] {
   return PRAYERS.map(prayer =>
     prayer === nextSlot.prayer ? nextSlot : {date: currentSlot.date, prayer},
   );
-}
-
-/** Returns when the user nudged `friend` for `slot`, or null. */
-export function findNudgeTime(friend: Friend, slot: PrayerSlot): Date | null {
-  const nudge = friend.recentNudges.find(sentNudge => compareSlots(sentNudge, slot) === 0);
-  return nudge ? new Date(nudge.createdAt) : null;
 }
 
 /** Returns null unless `message` is a nudge. */

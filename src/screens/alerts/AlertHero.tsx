@@ -19,7 +19,7 @@ export function AlertHero({mode, gradient, children}: AlertHeroProps): ReactElem
   const isLargeText = useIsLargeText();
   return (
     <HeroCard gradient={gradient} pattern="none" style={styles.card}>
-      <View accessible aria-live="polite" style={styles.copy}>
+      <View accessible aria-live="polite" style={styles.textColumn}>
         {children}
       </View>
       {!isLargeText && (
@@ -56,5 +56,10 @@ export function HeroTime({label, time, detail}: HeroTimeProps): ReactElement {
 const styles = StyleSheet.create({
   card: {minHeight: 128, flexDirection: 'row', paddingVertical: 0, paddingEnd: SPACING.lg},
   artwork: {width: '40%', height: 122, alignSelf: 'flex-end'},
-  copy: {flex: 1, justifyContent: 'center', paddingVertical: SPACING.lg, paddingEnd: SPACING.xs},
+  textColumn: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingVertical: SPACING.lg,
+    paddingEnd: SPACING.xs,
+  },
 });

@@ -29,7 +29,7 @@ function ChallengeRow(): ReactElement {
   const isLargeText = useIsLargeText();
   return (
     <View style={[styles.challenge, !isLargeText && styles.row]}>
-      <View style={!isLargeText && styles.copy}>
+      <View style={!isLargeText && styles.textColumn}>
         <CardLabel label={title} />
         <Text size={15}>{getAuthoredText(dailyChallenge.challenge, language)}</Text>
       </View>
@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
   card: {paddingVertical: 0},
   challenge: {gap: SPACING.sm, paddingVertical: SPACING.md},
   row: {flexDirection: 'row', alignItems: 'center'},
-  copy: {flex: 1},
+  textColumn: {flex: 1},
 });

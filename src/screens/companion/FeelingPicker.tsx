@@ -28,7 +28,7 @@ export function FeelingPicker({onSelect}: {onSelect: (feeling: Feeling) => void}
             <GradientFill gradient={FEELING_APPEARANCE[feeling].gradient} />
             <Icon name={FEELING_APPEARANCE[feeling].icon} size={28} color="onHeroAccent" />
           </View>
-          <View style={styles.copy}>
+          <View style={styles.textColumn}>
             <Text variant="heading">{t(`companion.checkIn.feelings.${feeling}`)}</Text>
             <Text variant="small" color="textMuted">
               {t(`companion.checkIn.descriptions.${feeling}`)}
@@ -59,5 +59,5 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.row,
     overflow: 'hidden',
   },
-  copy: {flex: 1},
+  textColumn: {flex: 1},
 }));

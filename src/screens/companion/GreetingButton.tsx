@@ -22,7 +22,7 @@ export function GreetingButton({onPress}: {onPress: () => void}): ReactElement {
       onPress={onPress}
       style={[styles.greeting, !isLargeText && styles.row]}>
       <LanternArch litPaneCount={greeting.prayedCount} />
-      <View style={!isLargeText && styles.copy}>
+      <View style={!isLargeText && styles.textColumn}>
         <Text variant="heading">{title}</Text>
         <Text variant="small" color="textMuted">
           {message}
@@ -35,5 +35,5 @@ export function GreetingButton({onPress}: {onPress: () => void}): ReactElement {
 const styles = StyleSheet.create({
   greeting: {gap: 14, paddingVertical: SPACING.md},
   row: {flexDirection: 'row', alignItems: 'center'},
-  copy: {flex: 1},
+  textColumn: {flex: 1},
 });

@@ -26,7 +26,7 @@ export function InviteCodeCard({inviteCode}: {inviteCode: string}): ReactElement
 
   return (
     <HeroCard style={styles.card}>
-      <View style={styles.copy}>
+      <View style={styles.textColumn}>
         <Text variant="small" color="onHeroMuted">
           {t('friends.invite.title')}
         </Text>
@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     rowGap: SPACING.sm,
     paddingVertical: SPACING.lg,
   },
-  copy: {flexGrow: 1, alignItems: 'flex-start'},
+  textColumn: {flexGrow: 1, alignItems: 'flex-start'},
   code: {letterSpacing: 2},
   actions: {flexDirection: 'row', gap: SPACING.sm},
 });

@@ -14,7 +14,7 @@ export function PersonHero({name, caption, title}: PersonHeroProps): ReactElemen
   return (
     <HeroCard style={styles.hero}>
       <Avatar name={name} size={60} />
-      <View style={styles.copy}>
+      <View style={styles.textColumn}>
         <Text variant="small" color="onHeroMuted">
           {caption}
         </Text>
@@ -28,5 +28,5 @@ export function PersonHero({name, caption, title}: PersonHeroProps): ReactElemen
 
 const styles = StyleSheet.create({
   hero: {flexDirection: 'row', alignItems: 'center', gap: SPACING.lg},
-  copy: {flex: 1},
+  textColumn: {flex: 1},
 });

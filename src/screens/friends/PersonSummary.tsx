@@ -23,7 +23,7 @@ export function PersonSummary({name, badge, children}: PersonSummaryProps): Reac
   return (
     <View style={styles.summary}>
       {!isLargeText && <Avatar name={name} size={isCompact ? COMPACT_AVATAR_SIZE : undefined} />}
-      <View style={styles.copy}>
+      <View style={styles.textColumn}>
         <View style={styles.nameLine}>
           <Text font="bold" style={styles.name}>
             {isolateText(name)}
@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
   },
-  copy: {flex: 1},
+  textColumn: {flex: 1},
   nameLine: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm},
   name: {maxWidth: '100%'},
 });

@@ -36,7 +36,7 @@ export function AlertPreview(): ReactElement {
         <HeroCard pattern="none" style={styles.appIcon}>
           <Lantern height={40} />
         </HeroCard>
-        <View style={styles.copy}>
+        <View style={styles.textColumn}>
           <Text font="bold" maxScale={1} numberOfLines={1}>
             {t('onboarding.notifications.sample', {prayer: formatTimeName(prayer, date)})}
           </Text>
@@ -67,7 +67,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   appIcon: {width: 44, alignItems: 'center', padding: 2, borderRadius: 11},
-  copy: {flex: 1},
+  textColumn: {flex: 1},
   olderNotification: {
     width: '86%',
     height: 9,

@@ -19,7 +19,7 @@ export function StepScreen({step, illustration, footer, children}: StepScreenPro
   return (
     <Screen header={<StepHeader stepNumber={STEPS.indexOf(step) + 1} />} footer={footer}>
       {illustration}
-      <View style={styles.copy}>
+      <View style={styles.textColumn}>
         <Text role="heading" variant="title" isCentered>
           {t(`onboarding.${step}.title`)}
         </Text>
@@ -60,5 +60,5 @@ const useStyles = createThemedStyles(colors => ({
   },
   segment: {width: 32, height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.border},
   filledSegment: {backgroundColor: colors.primary},
-  copy: {gap: SPACING.xs, padding: SPACING.sm},
+  textColumn: {gap: SPACING.xs, padding: SPACING.sm},
 }));

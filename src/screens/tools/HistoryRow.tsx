@@ -7,7 +7,7 @@ import {useLocale} from '../../hooks/useLocale';
 import {SPACING} from '../../theme';
 
 /** Below this text width, before the font scale, the value wraps onto its own line. */
-const MIN_COPY_WIDTH = 130;
+const MIN_TEXT_WIDTH = 130;
 
 interface HistoryRowProps {
   title: string;
@@ -36,7 +36,7 @@ export function HistoryRow({
   const label = `${title}, ${accessibleSubtitle}, ${value}`;
   const content = (
     <>
-      <View style={[styles.copy, {flexBasis: MIN_COPY_WIDTH * fontScale}]}>
+      <View style={[styles.textColumn, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
         <Text font="medium">{title}</Text>
         <Text variant="small" color="textMuted">
           {subtitle}
@@ -90,6 +90,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.md,
   },
-  copy: {flexGrow: 1, flexShrink: 1},
+  textColumn: {flexGrow: 1, flexShrink: 1},
   value: {flexShrink: 1},
 });

@@ -31,7 +31,7 @@ export function DaySheetRow({history, slot}: DaySheetRowProps): ReactElement {
   const isEditable = isSlotEditable(history, slot);
   return (
     <View style={[styles.container, !isLargeText && styles.row]}>
-      <View style={styles.copy}>
+      <View style={styles.textColumn}>
         <Text font="bold">{formatTimeName(slot.prayer, slot.date)}</Text>
         {status !== 'upcoming' && (
           <Text variant="caption" color="textMuted">
@@ -43,7 +43,7 @@ export function DaySheetRow({history, slot}: DaySheetRowProps): ReactElement {
         <StatusControl history={history} slot={slot} />
       ) : (
         <View style={styles.status}>
-          <Text variant="small" color="textMuted" style={styles.copy}>
+          <Text variant="small" color="textMuted" style={styles.textColumn}>
             {status === 'upcoming' ? t('tracker.day.startsAt', {time}) : statusText}
           </Text>
           <StatusMark status={status} />
@@ -77,6 +77,6 @@ function StatusControl({history, slot}: DaySheetRowProps): ReactElement {
 const styles = StyleSheet.create({
   container: {minHeight: 60, gap: SPACING.sm, paddingVertical: SPACING.sm},
   row: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
-  copy: {flexShrink: 1},
+  textColumn: {flexShrink: 1},
   status: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
 });

@@ -15,7 +15,7 @@ export function FirstDayHero({history}: {history: TrackerHistory}): ReactElement
   return (
     <HeroCard style={!isLargeText && styles.row}>
       <Lantern height={104} litPaneCount={prayedCount} />
-      <View style={styles.copy}>
+      <View style={styles.textColumn}>
         <Text variant="heading" color="onHeroAccent">
           {t('tracker.streak.notStartedTitle')}
         </Text>
@@ -29,5 +29,5 @@ export function FirstDayHero({history}: {history: TrackerHistory}): ReactElement
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md},
-  copy: {flexShrink: 1, gap: SPACING.xs},
+  textColumn: {flexShrink: 1, gap: SPACING.xs},
 });

@@ -23,7 +23,7 @@ export function MilestoneCelebration(): ReactElement | null {
     <Animated.View entering={FadeIn.duration(DURATION_MS.medium)}>
       <HeroCard gradient="night" style={styles.card}>
         {!isLargeText && <Lantern height={104} />}
-        <View aria-live="polite" collapsable={false} style={styles.copy}>
+        <View aria-live="polite" collapsable={false} style={styles.textColumn}>
           <Text role="heading" variant="heading" color="onHeroAccent">
             {t('tracker.celebration.title', {count: celebration.milestone})}
           </Text>
@@ -56,6 +56,6 @@ export function MilestoneCelebration(): ReactElement | null {
 
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.lg},
-  copy: {flex: 1},
+  textColumn: {flex: 1},
   actions: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, marginTop: SPACING.xs},
 });

@@ -54,7 +54,6 @@ test('reads an achievement of an unknown type as its body alone', async () => {
     userId: 'id',
     displayName: 'Name',
     streak: null,
-    recentNudges: [],
     lastAchievement,
   };
   const api = await startServer(200, JSON.stringify(friend));

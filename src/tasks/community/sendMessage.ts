@@ -1,5 +1,6 @@
 import {hasErrorCode} from '../../domain/community/communityError';
 import type {Message} from '../../domain/community/message';
+import {addSentNudge} from '../../domain/community/sentNudges';
 import type {PrayerSlot} from '../../domain/prayerSlot';
 import type {ApiSchemas} from '../../services/communityApi';
 import type {AppContext} from '../appContext';
@@ -28,12 +29,9 @@ export async function sendNudge(
 ): Promise<void> {
   const session = openSession(context);
   const body = formatNudge(BODY_LOCALE, slot);
-  const {createdAt} = await sendMessage(session, {toId, kind: 'nudge', body, ...slot});
-  session.updateMembership(({friends}) => ({
-    friends: friends.map(friend =>
-      friend.userId === toId
-        ? {...friend, recentNudges: [...friend.recentNudges, {...slot, createdAt}]}
-        : friend,
-    ),
+  await sendMessage(session, {toId, kind: 'nudge', body, ...slot});
+  const sentAt = context.services.clock.getNow().getTime();
+  session.updateMembership(({sentNudges}) => ({
+    sentNudges: addSentNudge(sentNudges, {...slot, toId, sentAt}),
   }));
 }

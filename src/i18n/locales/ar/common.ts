@@ -4,7 +4,6 @@ export const common = {
   cancel: 'إلغاء',
   close: 'إغلاق',
   continue: 'متابعة',
-  delete: 'حذف',
   done: 'تم',
   loading: 'جارٍ التحميل',
   retry: 'إعادة المحاولة',

@@ -2,13 +2,13 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button, Icon, Text, Touchable} from '../../../components/ui';
 import type {Friend} from '../../../domain/community/friend';
-import {findNudgeTime} from '../../../domain/community/nudge';
 import {getCurrentSlot} from '../../../domain/prayerTimeline';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useLocale} from '../../../hooks/useLocale';
 import {useNow} from '../../../hooks/useNow';
 import {usePrayerCalendar} from '../../../hooks/useSettings';
 import {SIZE, SPACING} from '../../../theme';
+import {useNudgeTime} from './useNudgeTime';
 
 export function NudgeButton({
   friend,
@@ -20,7 +20,7 @@ export function NudgeButton({
   const {t, formatTime} = useLocale();
   const calendar = usePrayerCalendar();
   const isOnline = useIsOnline();
-  const sentAt = findNudgeTime(friend, getCurrentSlot(calendar, useNow()));
+  const sentAt = useNudgeTime(friend, getCurrentSlot(calendar, useNow()));
   const name = friend.displayName;
 
   if (!sentAt) {

@@ -4,7 +4,7 @@ import {ChipScroller} from '../../../components/ChipScroller';
 import {Banner, Button, Sheet} from '../../../components/ui';
 import type {Friend} from '../../../domain/community/friend';
 import {isolateText} from '../../../domain/community/isolateText';
-import {findNudgeTime, listNudgeSlots} from '../../../domain/community/nudge';
+import {listNudgeSlots} from '../../../domain/community/nudge';
 import {getCurrentSlot} from '../../../domain/prayerTimeline';
 import {useAppContext} from '../../../hooks/useAppContext';
 import {useLocale} from '../../../hooks/useLocale';
@@ -15,6 +15,7 @@ import {sendNudge} from '../../../tasks/community/sendMessage';
 import {SPACING} from '../../../theme';
 import {ErrorBanner} from '../ErrorBanner';
 import {useServerAction} from '../useServerAction';
+import {useNudgeTime} from './useNudgeTime';
 
 export function NudgeSheet({friend, onClose}: {friend: Friend; onClose: () => void}): ReactElement {
   const locale = useLocale();
@@ -26,7 +27,7 @@ export function NudgeSheet({friend, onClose}: {friend: Friend; onClose: () => vo
   const [selectedPrayer, setSelectedPrayer] = useState(currentSlot.prayer);
   const selectedSlot = slots.find(({prayer}) => prayer === selectedPrayer) ?? currentSlot;
   const name = isolateText(friend.displayName);
-  const sentAt = findNudgeTime(friend, selectedSlot);
+  const sentAt = useNudgeTime(friend, selectedSlot);
 
   const sendAction = useServerAction(async () => {
     await sendNudge(context, friend.userId, selectedSlot);

@@ -40,7 +40,7 @@ export function AdhkarCounter({
             <Icon name="check-bold" size={32} color="onHeroAccent" />
           )}
         </ProgressRing>
-        <View style={styles.copy}>
+        <View style={styles.textColumn}>
           <Text variant="headline" color="onHero" maxScale={1.3}>
             {t('grow.dua.repeat', {count: target})}
           </Text>
@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
     borderRadius: RADIUS.sheet,
   },
-  copy: {flex: 1},
+  textColumn: {flex: 1},
 });

@@ -48,7 +48,7 @@ function PathSummary({path}: {path: LessonPath}): ReactElement {
               {finishedCount}
             </Text>
           </ProgressRing>
-          <View style={!isLargeText && styles.copy}>
+          <View style={!isLargeText && styles.textColumn}>
             <Text variant="headline" color="onHero">
               {t('grow.learn.progress', {value: finishedCount, total: steps.length})}
             </Text>
@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
   summary: {gap: SPACING.md},
   progress: {gap: SPACING.lg},
   row: {flexDirection: 'row', alignItems: 'center'},
-  copy: {flex: 1},
+  textColumn: {flex: 1},
 });

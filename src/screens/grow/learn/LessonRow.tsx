@@ -49,7 +49,7 @@ export function LessonRow({
         <LessonNode step={step} size={34} />
         <View style={[styles.connector, followingStep && getConnectorStyle(followingStep)]} />
       </View>
-      <View style={styles.copy}>
+      <View style={styles.textColumn}>
         <Text font={isLocked ? 'medium' : 'bold'} color={isLocked ? 'textMuted' : 'text'}>
           {title}
         </Text>
@@ -79,5 +79,5 @@ const useStyles = createThemedStyles(colors => ({
   connector: {flex: 1, width: 2},
   lockedConnector: {backgroundColor: colors.border},
   unlockedConnector: {backgroundColor: colors.primary},
-  copy: {flex: 1, paddingVertical: 10},
+  textColumn: {flex: 1, paddingVertical: 10},
 }));

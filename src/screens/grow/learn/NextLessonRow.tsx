@@ -32,7 +32,7 @@ export function NextLessonRow({step, label}: NextLessonRowProps): ReactElement {
   }
   return (
     <View style={[styles.container, !isLargeText && styles.row]}>
-      <View style={!isLargeText && styles.copy}>
+      <View style={!isLargeText && styles.textColumn}>
         <CardLabel label={label} />
         <Text variant="heading">{getAuthoredText(step.lesson, language)}</Text>
         {step.status === 'locked' && <UnlockHint step={step} />}
@@ -45,5 +45,5 @@ export function NextLessonRow({step, label}: NextLessonRowProps): ReactElement {
 const styles = StyleSheet.create({
   container: {gap: SPACING.sm},
   row: {flexDirection: 'row', alignItems: 'center'},
-  copy: {flex: 1},
+  textColumn: {flex: 1},
 });

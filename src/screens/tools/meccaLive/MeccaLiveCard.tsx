@@ -34,7 +34,7 @@ export function MeccaLiveCard(): ReactElement {
           <KaabaRings width={width * ARTWORK_WIDTH_RATIO} />
         </HeroCard>
       </Touchable>
-      <View aria-hidden style={styles.copy}>
+      <View aria-hidden style={styles.textColumn}>
         <Text variant="headline" size={22} color="onHero">
           {t('meccaLive.title')}
         </Text>
@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     padding: SPACING.xl,
   },
   backdrop: {flex: 1, alignItems: 'flex-end', justifyContent: 'center', padding: SPACING.sm},
-  copy: {width: '52%', pointerEvents: 'none'},
+  textColumn: {width: '52%', pointerEvents: 'none'},
 });

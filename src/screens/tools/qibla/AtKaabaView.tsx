@@ -10,7 +10,7 @@ export function AtKaabaView(): ReactElement {
   return (
     <HeroCard pattern="center" patternSize={640} style={styles.hero}>
       <KaabaMarker size={132} />
-      <View style={styles.copy}>
+      <View style={styles.textColumn}>
         <Text role="heading" variant="title" color="onHero" isCentered>
           {t('qibla.atKaaba.title')}
         </Text>
@@ -27,5 +27,5 @@ export function AtKaabaView(): ReactElement {
 
 const styles = StyleSheet.create({
   hero: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xl},
-  copy: {alignSelf: 'stretch', gap: SPACING.xs},
+  textColumn: {alignSelf: 'stretch', gap: SPACING.xs},
 });

@@ -15,7 +15,7 @@ export function HintRow({illustration, title, message}: HintRowProps): ReactElem
   return (
     <View style={isStacked ? styles.stack : styles.row}>
       {illustration}
-      <View accessible style={!isStacked && styles.copy}>
+      <View accessible style={!isStacked && styles.textColumn}>
         <Text font="bold" size={15}>
           {title}
         </Text>
@@ -30,5 +30,5 @@ export function HintRow({illustration, title, message}: HintRowProps): ReactElem
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
   stack: {gap: SPACING.sm},
-  copy: {flex: 1},
+  textColumn: {flex: 1},
 });

@@ -16,7 +16,7 @@ export const IntroCard = memo(function IntroCard({title, message}: IntroCardProp
   return (
     <HeroCard style={styles.card}>
       {!isLargeText && <ZakatEmblem size={76} haloColor="heroTint" />}
-      <View style={styles.copy}>
+      <View style={styles.textColumn}>
         <Text variant="heading" color="onHero">
           {title}
         </Text>
@@ -30,5 +30,5 @@ export const IntroCard = memo(function IntroCard({title, message}: IntroCardProp
 
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.lg},
-  copy: {flex: 1, gap: SPACING.xs},
+  textColumn: {flex: 1, gap: SPACING.xs},
 });
