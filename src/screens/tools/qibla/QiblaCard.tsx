@@ -40,7 +40,7 @@ export function QiblaCard(): ReactElement {
       aria-label={t('qibla.card.label', {summary})}
       onPress={() => navigation.navigate('Qibla')}>
       <Card style={[styles.card, isStacked && styles.stackedCard]}>
-        <View style={isStacked ? styles.stackedCopy : styles.textColumn}>
+        <View style={isStacked ? styles.stackedTextColumn : styles.textColumn}>
           <Text variant="headline">{t('qibla.title')}</Text>
           <Text size={15} color="textMuted" isCentered={isStacked}>
             {summary}
@@ -70,7 +70,7 @@ const useStyles = createThemedStyles(colors => ({
   card: {flexDirection: 'row', alignItems: 'center', paddingVertical: 14, paddingEnd: SPACING.md},
   stackedCard: {flexDirection: 'column-reverse', paddingEnd: SPACING.lg},
   textColumn: {flex: 1, alignItems: 'flex-start', gap: 2},
-  stackedCopy: {alignSelf: 'stretch', alignItems: 'center'},
+  stackedTextColumn: {alignSelf: 'stretch', alignItems: 'center'},
   pill: {
     marginTop: SPACING.md,
     paddingHorizontal: 14,
