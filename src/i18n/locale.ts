@@ -1,5 +1,5 @@
 import 'intl-pluralrules';
-import {addMinutes} from 'date-fns/addMinutes';
+import {millisecondsInMinute} from 'date-fns/constants';
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
 import {createInstance, type TFunction} from 'i18next';
@@ -53,9 +53,13 @@ export function createLocale({language, uses24HourClock}: LocaleOptions): Locale
   const t = i18n.getFixedT(language);
   const {dateLocale, datePatterns, amSuffix, pmSuffix, hijriMonthNames} =
     CALENDAR_FORMATS[language];
+  // Looked up once: a month of times repeats these names hundreds of times.
+  const timeNames = t('common.times', {returnObjects: true});
 
   function formatTime(instant: Date, zone: OffsetSource): string {
-    const wallClock = addMinutes(instant, zone.getUtcOffsetMin(instant));
+    const wallClock = new Date(
+      instant.getTime() + zone.getUtcOffsetMin(instant) * millisecondsInMinute,
+    );
     const hours = wallClock.getUTCHours();
     const minutes = padTwoDigits(wallClock.getUTCMinutes());
     return uses24HourClock
@@ -70,7 +74,6 @@ export function createLocale({language, uses24HourClock}: LocaleOptions): Locale
     formatTime,
     formatDate: (date, style) => format(parseISO(date), datePatterns[style], {locale: dateLocale}),
     formatHijriDate: ({year, month, day}) => `${day} ${hijriMonthNames[month - 1]} ${year}`,
-    formatTimeName: (name, date) =>
-      t(`common.times.${name === 'dhuhr' && isFriday(date) ? 'jumuah' : name}`),
+    formatTimeName: (name, date) => timeNames[name === 'dhuhr' && isFriday(date) ? 'jumuah' : name],
   };
 }

@@ -39,12 +39,16 @@ export function listDaySpans(
 ): DaySpans[] {
   // A date's first and last spans depend on the times of the dates on either side.
   const spans = listSpansBetweenTimes(calendar, listDates(shiftDate(firstDate, -1), dayCount + 2));
-  return listDates(firstDate, dayCount).map(date => {
+  return listDates(firstDate, dayCount).map((date, dayIndex) => {
+    const nearbySpans = spans.slice(
+      dayIndex * TIME_NAMES.length,
+      (dayIndex + 3) * TIME_NAMES.length,
+    );
     const dayStartMs = getDayStartMs(calendar, date);
     const dayEndMs = getDayStartMs(calendar, shiftDate(date, 1));
     return {
       date,
-      spans: spans
+      spans: nearbySpans
         .filter(span => span.endsAtMs > dayStartMs && span.startsAtMs < dayEndMs)
         .map(span => ({
           ...span,

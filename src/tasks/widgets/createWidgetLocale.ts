@@ -1,4 +1,3 @@
-import {isFriday} from '../../domain/calendarDate';
 import {convertToHijriDate} from '../../domain/hijri';
 import type {PrayerCalendar} from '../../domain/prayerCalendar';
 import {getCityLabel, type SavedLocation} from '../../domain/savedLocation';
@@ -7,14 +6,14 @@ import type {Locale} from '../../i18n/locale';
 
 const DAY_PERIOD_SUFFIX = /\s.*/;
 
-/** Names and Hijri dates are memoized: formatting each occurrence would take longer than a frame. */
+/** Hijri dates are memoized, because each appears in several entries. */
 export function createWidgetLocale(
   locale: Locale,
   calendar: PrayerCalendar,
   location: SavedLocation,
 ): WidgetLocale {
   const {t} = locale;
-  const textByKey: Record<string, string> = {};
+  const hijriTextByDate: Record<string, string> = {};
   return {
     isRightToLeft: locale.direction === 'rtl',
     labels: {
@@ -26,11 +25,10 @@ export function createWidgetLocale(
     },
     formatTime: instant => locale.formatTime(instant, calendar),
     formatShortTime: instant => locale.formatTime(instant, calendar).replace(DAY_PERIOD_SUFFIX, ''),
-    formatTimeName: (name, date) => {
-      const key = name === 'dhuhr' && isFriday(date) ? 'jumuah' : name;
-      return (textByKey[key] ??= locale.formatTimeName(name, date));
-    },
+    formatTimeName: locale.formatTimeName,
     formatHijriDate: date =>
-      (textByKey[date] ??= locale.formatHijriDate(convertToHijriDate(date, calendar.hijriOffset))),
+      (hijriTextByDate[date] ??= locale.formatHijriDate(
+        convertToHijriDate(date, calendar.hijriOffset),
+      )),
   };
 }
