@@ -3,7 +3,7 @@ import fastq from 'fastq';
 import type {ProfileRepository} from '../repositories/profiles.js';
 
 /**
- * A deletion writes several times as many pages as any other request. Running one per event loop
+ * A deletion writes several times more pages than other requests do. Running one per event loop
  * iteration, in arrival order, keeps a burst of them from delaying other requests or each other.
  */
 export function createDeletionQueue(
