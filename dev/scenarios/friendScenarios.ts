@@ -7,6 +7,7 @@ import {
   getIdentity,
   MEMBER_NAME,
   MEMBER_SCENARIO,
+  nudgeForAsr,
   seedStoredToken,
   sendTestMessage,
 } from './testIdentities';
@@ -23,6 +24,10 @@ const MIXED_SCRIPT_NAMES = [
 
 const GUEST_SCENARIO: Scenario = {seed: seedEstablishedUser};
 const NEW_MEMBER_SCENARIO: Scenario = {...MEMBER_SCENARIO, configure: createMemberProfile};
+const NUDGE_SENT_SCENARIO: Scenario = {
+  ...MEMBER_SCENARIO,
+  seed: context => MEMBER_SCENARIO.seed(context).then(() => nudgeForAsr(context, 'Yusuf')),
+};
 
 /** After the steps of `scenario`, opens Friends and presses the listed controls in order. */
 function openFriends(scenario: Scenario, listLabels: ListLabels = () => []): Scenario {
@@ -46,7 +51,7 @@ function openFriendsAfter(changeFakes: NonNullable<Scenario['configure']>): Scen
 }
 
 export const FRIEND_SCENARIOS: Scenarios = {
-  friends: openFriends(MEMBER_SCENARIO),
+  friends: openFriends(NUDGE_SENT_SCENARIO),
   'friends-join': openFriends(GUEST_SCENARIO),
   'friends-join-invalid': openFriends(GUEST_SCENARIO, t => [t('friends.join.action')]),
   'friends-resume': openFriends({...MEMBER_SCENARIO, seed: seedStoredToken}),
@@ -76,8 +81,8 @@ export const FRIEND_SCENARIOS: Scenarios = {
     t('friends.add.action'),
   ]),
   'friends-nudge': openFriends(MEMBER_SCENARIO, t => [t('friends.nudge.title', {name: 'Bilal'})]),
-  'friends-nudge-refused': openFriends(MEMBER_SCENARIO, t => [
-    t('friends.nudge.sentLabel', {name: 'Yusuf', time: '15:02'}),
+  'friends-nudge-refused': openFriends(NUDGE_SENT_SCENARIO, t => [
+    t('friends.nudge.sentLabel', {name: 'Yusuf', time: '15:19'}),
     t('friends.nudge.send'),
   ]),
   'friends-details': openFriends(MEMBER_SCENARIO, () => ['Maryam,']),

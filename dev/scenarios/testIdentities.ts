@@ -85,7 +85,7 @@ export async function seedStoredToken(context: ScenarioContext): Promise<void> {
   await services.secureStorage.setToken(getIdentity(services, MEMBER_NAME).caller.token);
 }
 
-function nudgeForAsr(context: ScenarioContext, displayName: string): Promise<void> {
+export function nudgeForAsr(context: ScenarioContext, displayName: string): Promise<void> {
   const {userId} = getIdentity(context.services, displayName).caller.profile;
   const date = context.services.clock.getNow().toISOString().slice(0, 10);
   return sendNudge(context, userId, {date, prayer: 'asr'});
@@ -97,7 +97,6 @@ export const MEMBER_SCENARIO = {
   seed: async context => {
     await seedStoredToken(context);
     await resumeProfile(context);
-    await nudgeForAsr(context, 'Yusuf');
     context.services.communityApi.requests.setState([], true);
   },
 } satisfies Scenario;
