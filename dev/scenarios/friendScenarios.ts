@@ -7,7 +7,7 @@ import {
   getIdentity,
   MEMBER_NAME,
   MEMBER_SCENARIO,
-  nudgeForAsr,
+  seedAsrNudge,
   seedStoredToken,
   sendTestMessage,
 } from './testIdentities';
@@ -26,7 +26,7 @@ const GUEST_SCENARIO: Scenario = {seed: seedEstablishedUser};
 const NEW_MEMBER_SCENARIO: Scenario = {...MEMBER_SCENARIO, configure: createMemberProfile};
 const NUDGE_SENT_SCENARIO: Scenario = {
   ...MEMBER_SCENARIO,
-  seed: context => MEMBER_SCENARIO.seed(context).then(() => nudgeForAsr(context, 'Yusuf')),
+  seed: context => MEMBER_SCENARIO.seed(context).then(() => seedAsrNudge(context, 'Yusuf')),
 };
 
 /** After the steps of `scenario`, opens Friends and presses the listed controls in order. */

@@ -78,6 +78,10 @@ function createCommunity(fakes: FakeServices): void {
   MESSAGES.forEach(message => sendTestMessage(fakes, message));
 }
 
+function clearRequestLog({communityApi}: FakeServices): void {
+  communityApi.requests.setState([], true);
+}
+
 /** An established user whose keychain holds the member's token, as after an iOS reinstall. */
 export async function seedStoredToken(context: ScenarioContext): Promise<void> {
   const {services} = context;
@@ -85,10 +89,11 @@ export async function seedStoredToken(context: ScenarioContext): Promise<void> {
   await services.secureStorage.setToken(getIdentity(services, MEMBER_NAME).caller.token);
 }
 
-export function nudgeForAsr(context: ScenarioContext, displayName: string): Promise<void> {
+export async function seedAsrNudge(context: ScenarioContext, displayName: string): Promise<void> {
   const {userId} = getIdentity(context.services, displayName).caller.profile;
   const date = context.services.clock.getNow().toISOString().slice(0, 10);
-  return sendNudge(context, userId, {date, prayer: 'asr'});
+  await sendNudge(context, userId, {date, prayer: 'asr'});
+  clearRequestLog(context.services);
 }
 
 /** A member of the fake server with five friends and two unread messages. */
@@ -97,6 +102,6 @@ export const MEMBER_SCENARIO = {
   seed: async context => {
     await seedStoredToken(context);
     await resumeProfile(context);
-    context.services.communityApi.requests.setState([], true);
+    clearRequestLog(context.services);
   },
 } satisfies Scenario;
